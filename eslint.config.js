@@ -1,0 +1,92 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// A layer may import its own directories and those listed after it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['api', 'stores'],
+  ['device', 'theme', 'lib', 'config'],
+].map((directories) => directories.map((directory) => `./app/${directory}`));
+
+const layerZones = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports run one way: navigation, screens, components, api and stores, then the rest.',
+}));
+
+const productionZone = {
+  target: ['./app', './index.ts'],
+  from: ['./dev', './test', './e2e', './scripts'],
+  message: 'Production code must work with dev/ and the tests deleted.',
+};
+
+module.exports = defineConfig([
+  {
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      'server/',
+      'app/api/schema.d.ts',
+      'playwright-report/',
+      'test-results/',
+    ],
+  },
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...layerZones, productionZone] },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            { name: 'date-fns', message: 'Import date-fns/<function>: the index adds 262 KB.' },
+          ],
+        },
+      ],
+      // TypeScript checks these, and each rule parses every imported package again.
+      'import/namespace': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'phosphor-react-native',
+              allowTypeImports: true,
+              message: 'Import phosphor-react-native/src/icons/<Name>: the index adds 6.3 MB.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['{app,dev,scripts}/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['**/*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    // Jest's mock factories cannot use imports, and Playwright names its fixture callback `use`.
+    files: ['{test,e2e}/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
+]);

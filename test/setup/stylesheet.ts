@@ -1,0 +1,2 @@
+// Replaces globals.css, which only Metro can compile.
+export {};
