@@ -1,0 +1,14 @@
+export type { DeviceServices } from './DeviceServices';
+export { DeviceServicesProvider, useDeviceServices } from './DeviceServicesProvider';
+export { DownloadError } from './DownloadError';
+export type * from './interfaces/auth';
+export type * from './interfaces/common';
+export type * from './interfaces/dateTimePicker';
+export type * from './interfaces/files';
+export type * from './interfaces/map';
+export type * from './interfaces/notifications';
+export type * from './interfaces/sensors';
+export type * from './interfaces/socket';
+export type * from './interfaces/system';
+export { useFontScale } from './useFontScale';
+export { usePermission } from './usePermission';
