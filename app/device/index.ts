@@ -10,5 +10,5 @@ export type * from './interfaces/notifications';
 export type * from './interfaces/sensors';
 export type * from './interfaces/socket';
 export type * from './interfaces/system';
-export { useFontScale } from './useFontScale';
+export { useSystemFontScale } from './useSystemFontScale';
 export { usePermission } from './usePermission';

@@ -13,7 +13,7 @@ export interface AuthorizationRequest {
 export type AuthorizationResult =
   | { type: 'success'; authorizationCode: string; codeVerifier: string; redirectUri: string }
   | { type: 'cancelled' }
-  /** `errorCode` is the redirect's `error` parameter, `state_mismatch` or `browser_unavailable`. */
+  /** `errorCode` is `browser_unavailable`, `state_mismatch`, `invalid_response` or the server's. */
   | { type: 'error'; errorCode: string };
 
 export interface SignInBrowser {

@@ -11,7 +11,7 @@ export interface CalendarEvent {
 }
 
 export interface CalendarService {
-  /** Opens the system's prefilled dialog. Android does not report whether the user saved. */
+  /** Opens the system's prefilled dialog. Rejects without a calendar app, or on iOS 16 if denied. */
   openEventDialog(event: CalendarEvent): Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { useDeviceServices } from './DeviceServicesProvider';
 
-export function useFontScale(): number {
+export function useSystemFontScale(): number {
   const { fontScale } = useDeviceServices();
   return useSyncExternalStore(fontScale.subscribe, fontScale.getScale);
 }

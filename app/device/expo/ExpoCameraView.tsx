@@ -1,0 +1,24 @@
+import { CameraView, type BarcodeSettings } from 'expo-camera';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CameraViewProps } from '../interfaces/sensors';
+
+const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
+
+export function ExpoCameraView({
+  isTorchOn,
+  onCodeScanned,
+  onError,
+}: CameraViewProps): ReactElement {
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={BARCODE_SETTINGS}
+      onBarcodeScanned={({ data }) => onCodeScanned(data)}
+      onMountError={() => onError?.()}
+    />
+  );
+}

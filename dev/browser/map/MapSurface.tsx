@@ -1,0 +1,77 @@
+import {
+  useRef,
+  type MouseEvent,
+  type PointerEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+
+import type { Coordinate } from '@/device';
+
+import {
+  panCamera,
+  unprojectOffset,
+  zoomCamera,
+  type MapCamera,
+  type Point,
+  type Size,
+} from './projection';
+
+const DRAG_THRESHOLD_PIXELS = 4;
+const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;
+
+interface MapSurfaceProps {
+  camera: MapCamera;
+  viewport: Size;
+  children: ReactNode;
+  onCameraChange: (camera: MapCamera) => void;
+  onPress?: (coordinate: Coordinate) => void;
+}
+
+/** Handles drag, wheel and click. Positions `children` relative to the viewport's centre. */
+export function MapSurface(props: MapSurfaceProps): ReactElement {
+  const { camera, viewport, children, onCameraChange, onPress } = props;
+  const dragRef = useRef<{ start: Point; camera: MapCamera; hasMoved: boolean } | null>(null);
+  const center = { left: viewport.width / 2, top: viewport.height / 2 };
+
+  function getOffset({ clientX, clientY, currentTarget }: MouseEvent): Point {
+    const { left, top } = currentTarget.getBoundingClientRect();
+    return { x: clientX - left - center.left, y: clientY - top - center.top };
+  }
+
+  function handlePointerMove(event: PointerEvent): void {
+    const drag = dragRef.current;
+    if (!drag || event.buttons === 0) return;
+    const distance = { x: event.clientX - drag.start.x, y: event.clientY - drag.start.y };
+    if (!drag.hasMoved && Math.hypot(distance.x, distance.y) < DRAG_THRESHOLD_PIXELS) return;
+    drag.hasMoved = true;
+    // Capturing also keeps the final click from reaching a marker.
+    event.currentTarget.setPointerCapture(event.pointerId);
+    onCameraChange(panCamera(drag.camera, distance));
+  }
+
+  return (
+    <div
+      style={{
+        position: 'absolute',
+        inset: 0,
+        cursor: 'grab',
+        touchAction: 'none',
+        userSelect: 'none',
+      }}
+      onPointerDown={({ clientX, clientY }) => {
+        dragRef.current = { start: { x: clientX, y: clientY }, camera, hasMoved: false };
+      }}
+      onPointerMove={handlePointerMove}
+      onClick={(event) => {
+        if (!dragRef.current?.hasMoved) onPress?.(unprojectOffset(camera, getOffset(event)));
+      }}
+      onWheel={(event) => {
+        const factor = 2 ** (-event.deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL);
+        onCameraChange(zoomCamera(camera, factor, getOffset(event)));
+      }}
+    >
+      <div style={{ position: 'absolute', ...center }}>{children}</div>
+    </div>
+  );
+}
