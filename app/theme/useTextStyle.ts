@@ -1,6 +1,7 @@
 import type { TextStyle } from 'react-native';
 
-import { useFontScale } from './fontScale';
+import { useFontScale } from '@/device';
+
 import { useTheme } from './ThemeProvider';
 import { TONE_ROLES, type Tone } from './tones';
 import { FONT_FAMILIES, TYPOGRAPHY, type FontWeight, type TextVariant } from './typography';

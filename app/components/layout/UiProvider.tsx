@@ -1,20 +1,30 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 
+import { useIsOnline } from '@/api/online';
+import { OverlayHost } from '@/components/feedback/OverlayHost';
+import { createOverlayStore, OverlayStoreContext } from '@/components/feedback/overlayStore';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { usePreferencesStore } from '@/stores/preferences';
-import { FontScaleContext } from '@/theme/fontScale';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
-/** Supplies the theme and the font scale. */
+/** Supplies the theme, the status bar style, toasts and the confirmation dialog. */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const [overlayStore] = useState(createOverlayStore);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themePreference = usePreferencesStore((state) => state.themePreference);
+  const scheme = themePreference === 'system' ? systemScheme : themePreference;
+  // Announced here, because every mounted screen has an offline banner of its own.
+  useAnnouncement(useIsOnline() ? null : 'You’re offline');
+
   return (
-    <FontScaleContext value={fontScale}>
-      <ThemeProvider scheme={themePreference === 'system' ? systemScheme : themePreference}>
+    <OverlayStoreContext value={overlayStore}>
+      <ThemeProvider scheme={scheme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         {children}
+        <OverlayHost isRoot />
       </ThemeProvider>
-    </FontScaleContext>
+    </OverlayStoreContext>
   );
 }

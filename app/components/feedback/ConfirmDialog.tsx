@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '@/components/buttons/Button';
+import { ModalLayer } from '@/components/layout/ModalLayer';
+import { Text } from '@/components/text/Text';
+import { ELEVATION } from '@/theme/elevation';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  /** Names the outcome, as in "Cancel registration". */
+  confirmLabel: string;
+  /** Names the outcome, as in "Keep my seat". */
+  cancelLabel: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmDialogProps extends ConfirmOptions {
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onAnswer,
+}: ConfirmDialogProps): ReactElement {
+  const cancelDialog = (): void => onAnswer(false);
+  return (
+    <ModalLayer isOpen isAnimated={false} label={title} onClose={cancelDialog}>
+      <View
+        className="m-auto max-h-[85%] w-[88%] max-w-96 rounded-sheet bg-surface"
+        style={ELEVATION.floating}
+      >
+        <ScrollView contentContainerClassName="gap-2 p-page" alwaysBounceVertical={false}>
+          <Text role="heading" variant="sheetTitle">
+            {title}
+          </Text>
+          {message ? <Text tone="secondary">{message}</Text> : null}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onAnswer(true)}
+            className="mt-3"
+          />
+          <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />
+        </ScrollView>
+      </View>
+    </ModalLayer>
+  );
+}
