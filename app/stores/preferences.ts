@@ -4,6 +4,8 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { ColorScheme } from '@/theme/colors';
 
+import { subscribeToSessionEnd } from './auth';
+
 export type ThemePreference = ColorScheme | 'system';
 
 interface PreferencesState {
@@ -11,7 +13,6 @@ interface PreferencesState {
   setThemePreference: (themePreference: ThemePreference) => void;
 }
 
-/** Settings of this phone. They hold nothing personal, so they outlive a sign-out. */
 export const usePreferencesStore = create<PreferencesState>()(
   persist(
     (set) => ({
@@ -21,3 +22,5 @@ export const usePreferencesStore = create<PreferencesState>()(
     { name: 'preferences', version: 1, storage: createJSONStorage(() => AsyncStorage) },
   ),
 );
+
+subscribeToSessionEnd(() => usePreferencesStore.setState({ themePreference: 'system' }));

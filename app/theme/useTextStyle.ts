@@ -1,7 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import { useFontScale } from '@/device';
-
+import { useFontScale } from './fontScale';
 import { useTheme } from './ThemeProvider';
 import { TONE_ROLES, type Tone } from './tones';
 import { FONT_FAMILIES, TYPOGRAPHY, type FontWeight, type TextVariant } from './typography';

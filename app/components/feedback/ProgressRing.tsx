@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/text/Text';
-import { useFontScale } from '@/device';
+import { useFontScale } from '@/theme/fontScale';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { getProgressAccessibilityProps, getProgressFraction, type ProgressProps } from './progress';

@@ -2,7 +2,7 @@ import type { Icon as PhosphorIcon, IconWeight } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useFontScale } from '@/device';
+import { useFontScale } from '@/theme/fontScale';
 import { ICON_SIZES } from '@/theme/sizing';
 import { useTheme } from '@/theme/ThemeProvider';
 import { TONE_ROLES, type Tone } from '@/theme/tones';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/text/Text';
-import { useFontScale } from '@/device';
+import { useFontScale } from '@/theme/fontScale';
 import { CONTAINER_TONES, type ContainerTone } from '@/theme/tones';
 
 const MAX_AVATAR_SCALE = 1.3;

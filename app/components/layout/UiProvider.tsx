@@ -6,12 +6,15 @@ import { useIsOnline } from '@/api/online';
 import { OverlayHost } from '@/components/feedback/OverlayHost';
 import { createOverlayStore, OverlayStoreContext } from '@/components/feedback/overlayStore';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
+import { useSystemFontScale } from '@/device';
 import { usePreferencesStore } from '@/stores/preferences';
+import { FontScaleContext } from '@/theme/fontScale';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
-/** Supplies the theme, the status bar style, toasts and the confirmation dialog. */
+/** Supplies the theme, the font scale, the status bar style, toasts and the confirmation dialog. */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement {
   const [overlayStore] = useState(createOverlayStore);
+  const fontScale = useSystemFontScale();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themePreference = usePreferencesStore((state) => state.themePreference);
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
@@ -20,11 +23,13 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
 
   return (
     <OverlayStoreContext value={overlayStore}>
-      <ThemeProvider scheme={scheme}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        {children}
-        <OverlayHost isRoot />
-      </ThemeProvider>
+      <FontScaleContext value={fontScale}>
+        <ThemeProvider scheme={scheme}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          {children}
+          <OverlayHost isRoot />
+        </ThemeProvider>
+      </FontScaleContext>
     </OverlayStoreContext>
   );
 }

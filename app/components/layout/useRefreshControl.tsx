@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useIsOnline } from '@/api/online';
 import { useTheme } from '@/theme/ThemeProvider';
 
 /** Spins from a pull until `onRefresh` settles, so background refetches do not move the list. */
@@ -9,7 +8,6 @@ export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
@@ -20,8 +18,7 @@ export function useRefreshControl(
 
   return (
     <RefreshControl
-      // An offline refetch stays pending until the connection returns.
-      refreshing={isRefreshing && isOnline}
+      refreshing={isRefreshing}
       onRefresh={startRefresh}
       tintColor={colors.primaryText}
       colors={[colors.primaryText]}
