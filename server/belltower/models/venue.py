@@ -1,0 +1,20 @@
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from belltower.models.base import Base, SchoolOwned
+
+
+class Venue(SchoolOwned, Base):
+    __tablename__ = "venue"
+    __table_args__ = (
+        UniqueConstraint("id", "school_id"),
+        CheckConstraint("lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", "coordinate_range"),
+        Index(None, "school_id", "name", "id"),
+    )
+
+    name: Mapped[str]
+    building: Mapped[str] = mapped_column(default="")
+    floor: Mapped[str] = mapped_column(default="")
+    lat: Mapped[float]
+    lng: Mapped[float]
+    notes: Mapped[str] = mapped_column(default="")

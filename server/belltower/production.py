@@ -1,0 +1,19 @@
+"""The production entry point, for gunicorn and the command line."""
+
+from apiflask import APIFlask
+from pydantic import ValidationError
+
+from belltower.app import create_app
+from belltower.logs import configure_logging
+from belltower.realtime.push_sender import SocketPushSender
+from belltower.settings import Settings
+
+
+def create_production_app() -> APIFlask:
+    try:
+        settings = Settings()
+    except ValidationError as error:
+        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        raise SystemExit(f"Invalid environment. {'; '.join(problems)}") from None
+    configure_logging()
+    return create_app(settings, SocketPushSender())

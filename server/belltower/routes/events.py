@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from belltower.schemas.events import EventDetail, EventListQuery, EventPage
+from belltower.services import event_queries
+from belltower.web.access import Access, get_current_user, require_access
+
+blueprint = APIBlueprint("events", __name__)
+
+
+@blueprint.get("/events")
+@require_access(Access.MEMBER)
+@blueprint.input(EventListQuery, location="query", arg_name="query")
+@blueprint.output(EventPage)
+def list_events(query: EventListQuery) -> EventPage:
+    return event_queries.list_events(get_current_user(), query)
+
+
+@blueprint.get("/events/<uuid:event_id>")
+@require_access(Access.MEMBER)
+@blueprint.output(EventDetail)
+def get_event(event_id: UUID) -> EventDetail:
+    return event_queries.get_event_detail(get_current_user(), event_id)

@@ -1,0 +1,148 @@
+from collections.abc import Collection
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from belltower.clock import get_current_time
+from belltower.database import db_session
+from belltower.errors import ConflictError, NotFoundError
+from belltower.models.event import Event, EventStatus
+from belltower.models.event_session import EventSession
+from belltower.models.registration import Registration, RegistrationStatus
+from belltower.models.user import User
+from belltower.schemas.registrations import RegistrationSummary
+from belltower.services.event_visibility import require_visible_event
+from belltower.services.lookup import get_by_id
+from belltower.services.registration_queries import get_waitlist_position, summarize_registration
+from belltower.services.seats import lock_event, release_registration, take_seat
+from belltower.services.session_choices import (
+    load_sessions,
+    require_session_seats,
+    resolve_session_choice,
+)
+from belltower.services.tickets import sign_ticket
+
+
+def register_user(user: User, event_id: UUID, session_ids: Collection[UUID]) -> RegistrationSummary:
+    event = require_visible_event(user, lock_event(event_id))
+    require_no_active_registration(user, event)
+    _require_open_registration(event)
+    registration = add_registration(user, event, resolve_session_choice(event, session_ids))
+    waitlist_position = None if registration.holds_seat else event.waitlisted_count
+    return summarize_registration(registration, waitlist_position)
+
+
+def add_registration(user: User, event: Event, sessions: list[EventSession]) -> Registration:
+    """Give the user a seat at a locked event, or a waitlist entry when it is full."""
+    if event.seats_left > 0:
+        require_session_seats(sessions)
+        take_seat(event, sessions)
+        status = RegistrationStatus.REGISTERED
+    else:
+        event.waitlisted_count += 1
+        status = RegistrationStatus.WAITLISTED
+    registration_id = uuid4()
+    registration = Registration(
+        id=registration_id,
+        event_id=event.id,
+        user_id=user.id,
+        session_ids=[session.id for session in sessions],
+        status=status,
+        qr_signature=sign_ticket(user.school, registration_id, event.id),
+    )
+    db_session.add(registration)
+    db_session.flush()
+    return registration
+
+
+def change_sessions(
+    user: User, registration_id: UUID, session_ids: Collection[UUID]
+) -> RegistrationSummary:
+    event, registration = _lock_own_registration(user, registration_id)
+    _require_running_event(event)
+    if registration.status is RegistrationStatus.CANCELLED:
+        raise ConflictError(
+            "registration_cancelled", f"registration_id={registration_id} is cancelled"
+        )
+    sessions = resolve_session_choice(event, session_ids)
+    if registration.holds_seat:
+        _move_session_seats(event, registration, sessions)
+    registration.session_ids = [session.id for session in sessions]
+    registration.needs_session_choice = False
+    return summarize_registration(registration, get_waitlist_position(registration))
+
+
+def cancel_registration(user: User, registration_id: UUID) -> None:
+    """Cancel the user's registration. Cancelling it again changes nothing."""
+    event, registration = _lock_own_registration(user, registration_id)
+    if registration.status is RegistrationStatus.CANCELLED:
+        return
+    if registration.status is RegistrationStatus.CHECKED_IN:
+        raise ConflictError(
+            "already_checked_in", f"registration_id={registration_id} is checked in"
+        )
+    _require_running_event(event)
+    release_registration(event, registration)
+
+
+def require_no_active_registration(user: User, event: Event) -> None:
+    registration_id = db_session.scalar(
+        select(Registration.id).where(
+            Registration.user_id == user.id,
+            Registration.event_id == event.id,
+            Registration.status != RegistrationStatus.CANCELLED,
+        )
+    )
+    if registration_id is not None:
+        raise ConflictError(
+            "already_registered",
+            f"user_id={user.id} is already registered for event_id={event.id}",
+            registration_id=registration_id,
+        )
+
+
+def _lock_own_registration(user: User, registration_id: UUID) -> tuple[Event, Registration]:
+    registration = get_by_id(Registration, registration_id)
+    if registration.user_id != user.id:
+        raise NotFoundError(Registration.__name__, registration_id)
+    event = lock_event(registration.event_id)
+    db_session.refresh(registration)
+    return event, registration
+
+
+def _move_session_seats(
+    event: Event, registration: Registration, sessions: list[EventSession]
+) -> None:
+    dropped_ids = set(registration.session_ids) - {session.id for session in sessions}
+    added_sessions = [session for session in sessions if session.id not in registration.session_ids]
+    require_session_seats(added_sessions)
+    for session in load_sessions(event, dropped_ids):
+        session.taken_seat_count -= 1
+    for session in added_sessions:
+        session.taken_seat_count += 1
+
+
+def _require_running_event(event: Event) -> None:
+    has_ended = event.end_at is not None and event.end_at <= get_current_time()
+    if event.status is not EventStatus.PUBLISHED or has_ended:
+        raise ConflictError(
+            "registration_closed",
+            f"event_id={event.id} has status={event.status} and end_at={event.end_at}",
+        )
+
+
+def _require_open_registration(event: Event) -> None:
+    _require_running_event(event)
+    now = get_current_time()
+    opens_at, closes_at = event.registration_opens_at, event.registration_closes_at
+    if opens_at is not None and now < opens_at:
+        raise ConflictError(
+            "registration_not_open",
+            f"registration for event_id={event.id} opens at {opens_at.isoformat()}",
+            opens_at=opens_at,
+        )
+    if closes_at is not None and now >= closes_at:
+        raise ConflictError(
+            "registration_closed",
+            f"registration for event_id={event.id} closed at {closes_at.isoformat()}",
+        )

@@ -1,0 +1,64 @@
+"""Rules for the sessions that one user chooses at an event."""
+
+from collections.abc import Collection, Sequence
+from datetime import timedelta
+from itertools import pairwise
+from uuid import UUID
+
+from sqlalchemy import select
+
+from belltower.database import db_session
+from belltower.errors import ConflictError, InvalidInputError, NotFoundError
+from belltower.models.event import Event
+from belltower.models.event_session import EventSession
+
+SESSION_BUFFER = timedelta(minutes=5)
+
+
+def load_sessions(event: Event, session_ids: Collection[UUID] | None = None) -> list[EventSession]:
+    """Return the given sessions of a locked event, or all, by start time and with fresh counts."""
+    statement = (
+        select(EventSession)
+        .where(EventSession.event_id == event.id)
+        .order_by(EventSession.start_at)
+        .execution_options(populate_existing=True)
+    )
+    if session_ids is not None:
+        statement = statement.where(EventSession.id.in_(session_ids))
+    return list(db_session.scalars(statement))
+
+
+def resolve_session_choice(event: Event, session_ids: Collection[UUID]) -> list[EventSession]:
+    """Return the chosen sessions. An empty choice means the event's only session."""
+    sessions = load_sessions(event, session_ids or None)
+    if not session_ids and len(sessions) != 1:
+        raise InvalidInputError({"sessionIds": "choose at least one session"})
+    if unknown_ids := set(session_ids) - {session.id for session in sessions}:
+        raise NotFoundError(EventSession.__name__, unknown_ids.pop())
+    if overlap := find_overlapping_sessions(sessions):
+        earlier, later = overlap
+        raise ConflictError(
+            "sessions_overlap",
+            f"Sessions overlap: session_id={later.id} starts before the buffer"
+            f" of session_id={earlier.id} ends",
+            session_ids=[earlier.id, later.id],
+        )
+    return sessions
+
+
+def find_overlapping_sessions(
+    sessions: Sequence[EventSession],
+) -> tuple[EventSession, EventSession] | None:
+    for earlier, later in pairwise(sorted(sessions, key=lambda session: session.start_at)):
+        if later.start_at < earlier.end_at + SESSION_BUFFER:
+            return earlier, later
+    return None
+
+
+def require_session_seats(sessions: Sequence[EventSession]) -> None:
+    if full_session_ids := [session.id for session in sessions if session.is_full]:
+        raise ConflictError(
+            "session_full",
+            f"session_id={full_session_ids[0]} has no seats left",
+            session_ids=full_session_ids,
+        )

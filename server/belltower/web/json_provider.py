@@ -1,0 +1,22 @@
+from typing import Any
+
+from flask import Request
+from flask.json.provider import JSONProvider
+from pydantic_core import from_json, to_json
+
+from belltower.errors import InvalidInputError
+
+
+class PydanticJsonProvider(JSONProvider):
+    """Faster than the standard library, and refuses deep nesting, NaN and lone surrogates."""
+
+    def dumps(self, obj: Any, **kwargs: Any) -> str:
+        return to_json(obj).decode()
+
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        return from_json(s, allow_inf_nan=False)
+
+
+class JsonRequest(Request):
+    def on_json_loading_failed(self, e: ValueError | None) -> Any:
+        raise InvalidInputError({"body": f"body is not valid JSON: {e}"})

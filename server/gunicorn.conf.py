@@ -1,0 +1,20 @@
+# Importing the application or psycopg here, or preloading, would run before gevent's patches and
+# serialize every query.
+import os
+import resource
+
+MAX_CONNECTIONS_PER_WORKER = 10_000
+
+wsgi_app = "belltower.production:create_production_app()"
+worker_class = "gevent"
+workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+worker_connections = MAX_CONNECTIONS_PER_WORKER
+keepalive = 75
+graceful_timeout = 10
+
+
+def on_starting(_server: object) -> None:
+    """Raise the open-file limit, since every WebSocket holds a file descriptor."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    required_limit = min(2 * MAX_CONNECTIONS_PER_WORKER, hard_limit)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, required_limit), hard_limit))
