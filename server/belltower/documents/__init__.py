@@ -1,0 +1,1 @@
+"""Pure functions that write PDF and CSV files and read uploaded spreadsheets and images."""

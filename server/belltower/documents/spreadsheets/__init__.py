@@ -1,0 +1,1 @@
+"""Reading of uploaded CSV and xlsx files."""
