@@ -4,7 +4,7 @@ from typing import Annotated
 from urllib.parse import urlsplit
 
 from flask import current_app
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 LOOPBACK_HOSTS = frozenset({"localhost", "127.0.0.1", "::1"})
@@ -21,13 +21,6 @@ def require_secure_url(url: str) -> str:
     return url
 
 
-def _select_psycopg_driver(database_url: str) -> str:
-    scheme, _, location = database_url.partition("://")
-    if scheme not in {"postgres", "postgresql", "postgresql+psycopg"}:
-        raise ValueError("database_url must start with postgresql://")
-    return f"postgresql+psycopg://{location}"
-
-
 def _normalize_public_url(public_url: str) -> str:
     return require_secure_url(public_url).rstrip("/")
 
@@ -35,7 +28,15 @@ def _normalize_public_url(public_url: str) -> str:
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    database_url: Annotated[str, AfterValidator(_select_psycopg_driver)] = Field(repr=False)
+    database_url: str = Field(repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def select_psycopg_driver(cls, database_url: str) -> str:
+        scheme, _, location = database_url.partition("://")
+        if scheme not in {"postgres", "postgresql", "postgresql+psycopg"}:
+            raise ValueError("database_url must start with postgresql://")
+        return f"postgresql+psycopg://{location}"
 
 
 class Settings(DatabaseSettings):

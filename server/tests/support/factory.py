@@ -15,9 +15,9 @@ from belltower.models.venue import Venue
 from belltower.services.auth_sessions import SIGN_IN_CODE_SESSION_LIFETIME, issue_access_token
 from belltower.services.lookup import get_by_id
 from belltower.services.registrations import add_registration
-from belltower.services.schools import SchoolConfiguration, create_school
 from belltower.services.seats import lock_event
 from belltower.services.session_choices import load_sessions
+from dev.schools import create_sample_school
 
 
 class Factory:
@@ -28,19 +28,8 @@ class Factory:
         self.store = store
         self.domain = domain
         self.serial_numbers = count(1)
-        configuration = SchoolConfiguration(
-            name=school_name,
-            timezone="America/New_York",
-            allowed_domains=[domain],
-            issuer=f"https://sso.{domain}",
-            client_id="belltower",
-            client_secret="client-secret",
-            org_claim="hd",
-            org_id=domain,
-            default_role=Role.STUDENT,
-        )
         with app.app_context(), begin_transaction():
-            self.school = create_school(configuration)
+            self.school = create_sample_school(school_name, domain, f"https://sso.{domain}")
 
     @contextmanager
     def begin_transaction(self):

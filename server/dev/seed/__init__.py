@@ -1,0 +1,16 @@
+"""Sample data for development, dated relative to today."""
+
+from dev.logins import EMPTY_SCHOOL_DOMAIN, SCHOOL_DOMAIN
+from dev.schools import create_sample_school
+from dev.seed.events import seed_events
+from dev.seed.people import seed_people
+from dev.seed.registrations import seed_registrations
+from dev.seed.venues import seed_venues
+
+
+def seed_database(issuer: str) -> None:
+    create_sample_school("Riverside School", EMPTY_SCHOOL_DOMAIN, issuer)
+    school = create_sample_school("Northfield Academy", SCHOOL_DOMAIN, issuer)
+    users = seed_people()
+    events = seed_events(school, users, seed_venues())
+    seed_registrations(events, users)
