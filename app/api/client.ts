@@ -1,0 +1,62 @@
+import createClient, { type FetchOptions } from 'openapi-fetch';
+
+import { getApiUrl } from '@/config/apiUrl';
+import { getAccessToken, handleRejectedToken } from '@/stores/auth';
+
+import { createConnectionError, createResponseError } from './ApiError';
+import { isOnline } from './online';
+import type { ApiMethod, ClientOptions, HttpMethod } from './types';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+type UntypedOptions = FetchOptions<object> & ClientOptions;
+
+async function sendRequest(
+  method: HttpMethod,
+  path: string,
+  options: UntypedOptions = {},
+): Promise<unknown> {
+  if (!isOnline()) throw createConnectionError('offline', path);
+  const {
+    timeoutMs = REQUEST_TIMEOUT_MS,
+    accessToken = getAccessToken(),
+    ...fetchOptions
+  } = options;
+  const client = createClient<Record<string, Record<HttpMethod, object>>>({
+    baseUrl: getApiUrl(),
+    headers: { Authorization: accessToken && `Bearer ${accessToken}` },
+  });
+
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  options.signal?.addEventListener('abort', () => controller.abort());
+  const { data, error, response } = await client
+    .request(method, path, { ...fetchOptions, signal: controller.signal })
+    .catch((cause: unknown) => {
+      if (options.signal?.aborted) throw cause;
+      throw createConnectionError(
+        controller.signal.aborted ? 'timeout' : 'network_error',
+        path,
+        cause,
+      );
+    })
+    .finally(() => clearTimeout(timer));
+
+  if (response.status === 401) handleRejectedToken(accessToken);
+  if (!response.ok) throw createResponseError(response.status, path, error);
+  return data;
+}
+
+function createApiMethod<Method extends HttpMethod>(method: Method): ApiMethod<Method> {
+  return ((path: string, options?: UntypedOptions) =>
+    sendRequest(method, path, options)) as ApiMethod<Method>;
+}
+
+/** Each method takes openapi-fetch's options, resolves to the body and rejects with `ApiError`. */
+export const api = {
+  get: createApiMethod('get'),
+  post: createApiMethod('post'),
+  put: createApiMethod('put'),
+  patch: createApiMethod('patch'),
+  delete: createApiMethod('delete'),
+};
