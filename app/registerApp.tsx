@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { setApiUrl } from '@/config/apiUrl';
+import type { DeviceServices } from '@/device';
+import { SIGNED_IN_AREAS } from '@/navigation/areas';
+import { getAccessToken, restoreSession } from '@/stores/auth';
+
+import { App } from './App';
+
+async function runBackgroundFetch(device: DeviceServices): Promise<void> {
+  await restoreSession(device);
+  if (getAccessToken() === null) return;
+  await Promise.all(SIGNED_IN_AREAS.map((area) => area.runBackgroundFetch?.(device)));
+}
+
+/** Call while the entry module is evaluated: the system starts a background task without a view. */
+export function registerApp(device: DeviceServices, apiUrl: string): void {
+  setApiUrl(apiUrl);
+  device.backgroundFetch.defineTask(() => runBackgroundFetch(device));
+  void preventAutoHideAsync();
+  registerRootComponent(() => <App device={device} />);
+}
