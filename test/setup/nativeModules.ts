@@ -12,6 +12,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('expo-network', () => require('../fakes/network'));
 
 // FlashList renders no rows until it has measured a viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
