@@ -2,6 +2,7 @@
 
 from typing import NamedTuple
 
+from bidi import get_display
 from reportlab.lib.colors import HexColor
 from reportlab.pdfgen.canvas import Canvas
 
@@ -39,10 +40,10 @@ def draw_block(pdf: PdfDocument, block: TextBlock, box: Box) -> None:
             canvas.setFont(style.font_name, style.size)
             canvas.drawString(x, baseline, line.text, charSpace=style.tracking_em * style.size)
         else:
-            # Shaped glyphs do not map back to characters, so search needs the original text.
-            canvas.addLiteral(
-                f"/Span <</ActualText <FEFF{line.text.encode('utf-16-be').hex()}>>> BDC"
-            )
+            # Shaped glyphs do not map back to characters, so search needs the text. PDFium and
+            # Poppler expect it in visual order.
+            actual_text = get_display(line.text).encode("utf-16-be").hex()
+            canvas.addLiteral(f"/Span <</ActualText <FEFF{actual_text}>>> BDC")
             _draw_glyphs(canvas, line.glyphs, style.size, x, baseline)
             canvas.addLiteral("EMC")
         baseline -= style.size * LINE_HEIGHT_EM

@@ -89,6 +89,13 @@ def test_holder_name_is_searchable(holder_name):
     assert holder_name in extract_page_texts(render_certificate(holder_name=holder_name))[0]
 
 
+@pytest.mark.parametrize("holder_name", ["ليلى حسن", "שרה כהן"])
+def test_each_word_of_a_right_to_left_name_is_searchable(holder_name):
+    [text] = extract_page_texts(render_certificate(holder_name=holder_name))
+
+    assert set(holder_name.split()) <= set(text.split())
+
+
 def test_consecutive_certificates_print_their_own_chinese_glyphs():
     assert render_name_mask("一").height < render_name_mask("李").height / 4
 
