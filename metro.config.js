@@ -9,7 +9,6 @@ config.resolver.blockList = [config.resolver.blockList, /[\\/]server[\\/]\.venv[
 
 module.exports = withNativeWind(config, {
   input: path.join(__dirname, 'app/globals.css'),
-  configPath: path.join(__dirname, 'tailwind.config'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

@@ -11,7 +11,6 @@ config.resolver.blockList = [config.resolver.blockList, /[\\/]server[\\/]\.venv[
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'app/globals.css'),
-  configPath: path.join(repositoryRoot, 'tailwind.config'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });
