@@ -1,4 +1,10 @@
-import { getContrastRatio, MIN_TEXT_CONTRAST, mixColors } from './colorMath';
+import {
+  darkenColor,
+  getContrastRatio,
+  lightenColor,
+  MIN_GRAPHIC_CONTRAST,
+  MIN_TEXT_CONTRAST,
+} from './colorMath';
 
 /** The colours that an admin can give a category. */
 export const CATEGORY_COLORS = [
@@ -19,8 +25,8 @@ export const CATEGORY_COLORS = [
 export const COVER_HIGHLIGHT = '#FFFFFF';
 export const COVER_SHADOW = '#000000';
 
-const DARKENING_STEP = 0.04;
-const START_DARKENING = 0.18;
+const DARKENING_STEP = 0.05;
+const START_DARKENING = 0.3;
 const END_LIGHTENING = 0.16;
 
 export interface CoverGradient {
@@ -29,18 +35,23 @@ export interface CoverGradient {
   end: string;
 }
 
+function darkenToContrast(color: string, minContrast: number): string {
+  let darkenedColor = color;
+  while (getContrastRatio(darkenedColor, COVER_HIGHLIGHT) < minContrast) {
+    darkenedColor = darkenColor(darkenedColor, DARKENING_STEP);
+  }
+  return darkenedColor;
+}
+
 /**
  * Returns a cover's gradient for any `#RRGGBB` colour. White text reaches 4.5:1 from `start` to
  * `middle`; the lighter `end` lies under the icon, which reaches 3:1.
  */
 export function getCoverGradient(categoryColor: string): CoverGradient {
-  let middle = categoryColor;
-  while (getContrastRatio(middle, COVER_HIGHLIGHT) < MIN_TEXT_CONTRAST) {
-    middle = mixColors(middle, COVER_SHADOW, DARKENING_STEP);
-  }
+  const middle = darkenToContrast(categoryColor, MIN_TEXT_CONTRAST);
   return {
-    start: mixColors(middle, COVER_SHADOW, START_DARKENING),
+    start: darkenColor(middle, START_DARKENING),
     middle,
-    end: mixColors(middle, COVER_HIGHLIGHT, END_LIGHTENING),
+    end: darkenToContrast(lightenColor(categoryColor, END_LIGHTENING), MIN_GRAPHIC_CONTRAST),
   };
 }

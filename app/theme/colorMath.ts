@@ -1,4 +1,5 @@
 export const MIN_TEXT_CONTRAST = 4.5;
+export const MIN_GRAPHIC_CONTRAST = 3;
 
 function parseChannels(color: string): number[] {
   return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
@@ -18,13 +19,21 @@ export function getContrastRatio(firstColor: string, secondColor: string): numbe
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-/** Interpolates two `#RRGGBB` colours: `fraction` 0 gives `baseColor`, 1 gives `targetColor`. */
-export function mixColors(baseColor: string, targetColor: string, fraction: number): string {
-  const targetChannels = parseChannels(targetColor);
-  const hexPairs = parseChannels(baseColor).map((channel, index) =>
-    Math.round(channel + ((targetChannels[index] ?? 0) - channel) * fraction)
-      .toString(16)
-      .padStart(2, '0'),
-  );
+function formatChannels(channels: number[]): string {
+  const hexPairs = channels.map((channel) => Math.floor(channel).toString(16).padStart(2, '0'));
   return `#${hexPairs.join('').toUpperCase()}`;
+}
+
+/** Moves a `#RRGGBB` colour towards white by `fraction`, from 0 to 1. */
+export function lightenColor(color: string, fraction: number): string {
+  return formatChannels(
+    parseChannels(color).map((channel) => channel + (255 - channel) * fraction),
+  );
+}
+
+/** Darkens weak channels more than strong ones: mixing with black would turn orange brown. */
+export function darkenColor(color: string, fraction: number): string {
+  return formatChannels(
+    parseChannels(color).map((channel) => channel * (1 - fraction * (1 - (0.8 * channel) / 255))),
+  );
 }

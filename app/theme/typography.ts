@@ -14,7 +14,7 @@ interface TypeStyle extends Pick<TextStyle, 'letterSpacing' | 'textTransform'> {
   fontSize: number;
   lineHeight: number;
   weight: FontWeight;
-  /** Caps text that is large already, so that a long word still fits a 320-point screen. */
+  /** Caps headings and badges, so that a long word still fits a 320-point screen. */
   maxScale?: number;
 }
 
@@ -34,7 +34,13 @@ const TYPE_STYLES = {
   input: { fontSize: 16, lineHeight: 22, weight: 'regular' },
   body: { fontSize: 15, lineHeight: 22, weight: 'regular' },
   label: { fontSize: 14, lineHeight: 20, weight: 'semibold' },
-  overline: { fontSize: 14, lineHeight: 20, weight: 'semibold', textTransform: 'uppercase' },
+  overline: {
+    fontSize: 14,
+    lineHeight: 20,
+    weight: 'semibold',
+    textTransform: 'uppercase',
+    maxScale: 1.5,
+  },
   supporting: { fontSize: 13, lineHeight: 18, weight: 'regular' },
   caption: { fontSize: 12, lineHeight: 16, weight: 'regular' },
   eyebrow: {

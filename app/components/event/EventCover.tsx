@@ -47,18 +47,12 @@ export function EventCover({
   children,
   className = '',
 }: EventCoverProps): ReactElement {
-  const isLargeText = useIsLargeText();
   const { start, middle, end } = getCoverGradient(category.color);
   const isBanner = size === 'banner';
   const hasText = Boolean(children);
-  const icon = (
-    <Icon
-      icon={getCategoryIcon(category.icon)}
-      size={SIZES[size].iconSize}
-      tone="onFill"
-      weight="duotone"
-    />
-  );
+  // Large text spans the full width, so it needs the space of the icon and the lighter end.
+  const isTextFullWidth = useIsLargeText() && hasText;
+  const bannerIconClassName = `items-end justify-end pr-page ${hasText ? 'pb-4' : 'pb-12'}`;
   return (
     <View
       className={`overflow-hidden ${SIZES[size].className} ${className}`}
@@ -67,17 +61,21 @@ export function EventCover({
       <View aria-hidden className="absolute inset-0">
         <LinearGradient
           {...GRADIENT_GEOMETRY}
-          // Text that spans the full width must not reach the lighter end.
-          colors={[start, middle, hasText && isLargeText ? middle : end]}
+          colors={[start, middle, isTextFullWidth ? middle : end]}
           style={StyleSheet.absoluteFill}
         />
-        {!(hasText && isLargeText) && (
+        {!isTextFullWidth && (
           <>
             <CoverPattern eventId={eventId} />
             <View
-              className={`absolute inset-0 ${isBanner ? 'items-end justify-end pr-page' : 'items-center justify-center'} ${isBanner && hasText ? 'pb-4' : ''} ${isBanner && !hasText ? 'pb-10' : ''}`}
+              className={`absolute inset-0 ${isBanner ? bannerIconClassName : 'items-center justify-center'}`}
             >
-              {icon}
+              <Icon
+                icon={getCategoryIcon(category.icon)}
+                size={SIZES[size].iconSize}
+                tone="onFill"
+                weight="duotone"
+              />
             </View>
           </>
         )}
@@ -94,7 +92,7 @@ export function EventCover({
       </View>
       {hasText && (
         <View
-          className={`grow justify-end gap-0.5 py-4 pl-page ${isLargeText ? 'pr-page' : 'pr-32'}`}
+          className={`grow justify-end gap-0.5 py-4 pl-page ${isTextFullWidth ? 'pr-page' : 'pr-32'}`}
         >
           {children}
         </View>

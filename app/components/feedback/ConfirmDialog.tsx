@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import { ModalLayer } from '@/components/layout/ModalLayer';
 import { Text } from '@/components/text/Text';
-import { ELEVATION } from '@/theme/elevation';
+import { ELEVATION, NO_OUTLINE } from '@/theme/elevation';
 
 export interface ConfirmOptions {
   title: string;
@@ -33,7 +33,9 @@ export function ConfirmDialog({
     <ModalLayer isOpen isAnimated={false} label={title} onClose={cancelDialog}>
       <View
         className="m-auto max-h-[85%] w-[88%] max-w-96 rounded-sheet bg-surface"
-        style={ELEVATION.floating}
+        // Takes the initial focus, so that a stray Enter key confirms nothing.
+        tabIndex={-1}
+        style={[ELEVATION.floating, NO_OUTLINE]}
       >
         <ScrollView contentContainerClassName="gap-2 p-page" alwaysBounceVertical={false}>
           <Text role="heading" variant="sheetTitle">

@@ -19,13 +19,13 @@ export function Toast({ message, tone }: ToastProps): ReactElement {
   const { icon, contentTone } = NOTICE_TONES[tone];
   return (
     <View
-      className="absolute inset-x-0 items-center px-page pt-2"
+      className="absolute inset-x-0 items-center px-3 pt-2"
       style={{ top, pointerEvents: 'none' }}
     >
       <View
         accessible
         role="status"
-        className="max-w-full flex-row items-center gap-2.5 rounded-card border border-outline bg-surface px-4 py-3"
+        className="w-full max-w-96 flex-row items-center gap-2.5 rounded-card border border-outline bg-surface p-4"
         style={ELEVATION.floating}
       >
         <Icon icon={icon} tone={contentTone} weight="fill" />

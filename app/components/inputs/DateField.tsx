@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import type { ReactElement } from 'react';
@@ -16,6 +17,10 @@ interface DateFieldProps extends FieldProps {
   isDisabled?: boolean;
 }
 
+function formatDate(date: Date): string {
+  return format(date, isThisYear(date) ? 'EEE d MMM' : 'd MMM yyyy');
+}
+
 export function DateField({
   value,
   minimumDate,
@@ -27,7 +32,7 @@ export function DateField({
     <PickerField
       {...props}
       placeholder="Choose a date"
-      valueText={value && format(parseISO(value), 'EEE d MMM yyyy')}
+      valueText={value && formatDate(parseISO(value))}
       trailingIcon={CalendarBlankIcon}
       picker={{ mode: 'date', value: pickerValue, minimumDate, maximumDate }}
     />

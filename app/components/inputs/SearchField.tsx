@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Icon } from '@/components/icons/Icon';
 import { ELEVATION } from '@/theme/elevation';
+import { useIsLargeText } from '@/theme/fontScale';
 
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -24,6 +25,7 @@ export function SearchField({
   className = '',
   ...inputProps
 }: SearchFieldProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View
       className={`flex-row items-center rounded-control pl-3.5 ${isFloating ? 'min-h-12 bg-surface' : 'bg-field'} ${className}`}
@@ -33,7 +35,8 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        // A placeholder cannot wrap.
+        placeholder={isLargeText ? 'Search' : label}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

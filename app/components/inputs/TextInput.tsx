@@ -4,6 +4,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
+import { NO_OUTLINE } from '@/theme/elevation';
 import { useTheme } from '@/theme/ThemeProvider';
 import { useTextStyle } from '@/theme/useTextStyle';
 
@@ -22,7 +23,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
       cursorColor={colors.primaryText}
       keyboardAppearance={scheme}
       // A line height pushes single-line text off centre on iOS.
-      style={[textStyle, props.multiline && { lineHeight }, style]}
+      style={[NO_OUTLINE, textStyle, props.multiline && { lineHeight }, style]}
       {...props}
     />
   );

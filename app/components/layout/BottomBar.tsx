@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface BottomBarProps {
   children: ReactNode;
-  /** Lays out the content, as in `flex-row`. */
+  /** Lays out the content, as in `flex-row items-center`. */
   className?: string;
 }
 

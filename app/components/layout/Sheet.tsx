@@ -66,6 +66,9 @@ export function Sheet({
             <BottomSheet
               ref={sheetRef}
               enablePanDownToClose
+              // Over-drag adds hidden padding, which focusing a field can scroll into view.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               // The default merges the whole content into one screen-reader stop.
               accessible={false}
               accessibilityRole={null}

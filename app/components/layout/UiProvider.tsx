@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 
 import { useIsOnline } from '@/api/online';
 import { OverlayHost } from '@/components/feedback/OverlayHost';
@@ -26,7 +26,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
       <FontScaleContext value={fontScale}>
         <ThemeProvider scheme={scheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          {children}
+          <View className="flex-1 bg-background">{children}</View>
           <OverlayHost isRoot />
         </ThemeProvider>
       </FontScaleContext>
