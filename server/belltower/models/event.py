@@ -68,6 +68,8 @@ class Event(SchoolOwned, Base):
     certificate_template: Mapped[CertificateTemplate] = mapped_column(
         default=CertificateTemplate.CLASSIC
     )
+    # Shared by an event and its repeats.
+    series_id: Mapped[UUID | None] = mapped_column(index=True)
     version: Mapped[int] = mapped_column(default=1)
     created_by: Mapped[UUID]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -264,6 +264,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -303,6 +304,7 @@ def upgrade() -> None:
         ["school_id", "status", "start_at", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_event_series_id"), "event", ["series_id"], unique=False)
     op.create_index(op.f("ix_event_venue_id"), "event", ["venue_id"], unique=False)
     op.create_table(
         "audit_entry",
@@ -612,6 +614,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entry_school_id_created_at_id"), table_name="audit_entry")
     op.drop_table("audit_entry")
     op.drop_index(op.f("ix_event_venue_id"), table_name="event")
+    op.drop_index(op.f("ix_event_series_id"), table_name="event")
     op.drop_index(op.f("ix_event_school_id_status_start_at_id"), table_name="event")
     op.drop_index(op.f("ix_event_category_id"), table_name="event")
     op.drop_table("event")
