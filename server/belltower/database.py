@@ -80,6 +80,14 @@ def run_after_commit(callback: Callable[[], None]) -> None:
     db_session.info.setdefault("after_commit_callbacks", []).append(callback)
 
 
+def release_connection() -> None:
+    """End the read-only start of a transaction, so that slow work holds no connection.
+
+    Call it before the first write or row lock. The next statement takes a connection again.
+    """
+    db_session.commit()
+
+
 @contextmanager
 def begin_transaction(school_id: UUID | None = None) -> Iterator[None]:
     """Commit on success, roll back on an exception, and release the connection either way."""

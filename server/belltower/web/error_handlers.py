@@ -8,6 +8,7 @@ from flask import Response, jsonify
 from pydantic.alias_generators import to_camel
 from sqlalchemy import exc
 
+from belltower.documents.errors import DocumentError
 from belltower.errors import (
     ApiError,
     ConflictError,
@@ -24,6 +25,7 @@ UNAVAILABLE_RETRY_AFTER_SECONDS = 2
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(_handle_http_error)
     app.register_error_handler(ApiError, _handle_api_error)
+    app.register_error_handler(DocumentError, _handle_document_error)
     app.register_error_handler(exc.IntegrityError, _handle_integrity_error)
     for error_class in (exc.OperationalError, exc.InterfaceError, exc.TimeoutError):
         app.register_error_handler(error_class, _handle_database_outage)
@@ -47,6 +49,13 @@ def _handle_api_error(error: ApiError) -> Response:
     if isinstance(error, ServiceUnavailableError):
         response.headers["Retry-After"] = str(UNAVAILABLE_RETRY_AFTER_SECONDS)
     return response
+
+
+def _handle_document_error(error: DocumentError) -> Response:
+    api_error = InvalidInputError({"file": error.user_message}, error.code)
+    is_too_large = error.code == "file_too_large"
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE if is_too_large else api_error.status
+    return _build_error_response(api_error, status)
 
 
 def _handle_http_error(error: HTTPError) -> Response:

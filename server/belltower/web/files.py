@@ -11,6 +11,8 @@ from flask import Response, send_file
 
 PDF_MEDIA_TYPE = "application/pdf"
 CSV_MEDIA_TYPE = "text/csv"
+# Room for the multipart boundaries and headers around an uploaded file.
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 
 def declare_file_output(blueprint: APIBlueprint, media_type: str) -> Callable[[Any], Any]:
