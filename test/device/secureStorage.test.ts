@@ -1,0 +1,28 @@
+import * as SecureStore from 'expo-secure-store';
+
+import { secureStorage } from '@/device/expo/auth';
+
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  getItemAsync: jest.fn(async () => 'stored-token'),
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}));
+
+it('stores a value that is readable in the background and excluded from backups', async () => {
+  await secureStorage.setItem('accessToken', 'token');
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('accessToken', 'token', {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+});
+
+it('reads the stored value', async () => {
+  expect(await secureStorage.getItem('accessToken')).toBe('stored-token');
+});
+
+it('deletes the stored value', async () => {
+  await secureStorage.removeItem('accessToken');
+
+  expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('accessToken', expect.anything());
+});
