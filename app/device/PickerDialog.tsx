@@ -49,7 +49,11 @@ export function PickerDialog({
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onCancel}>
       <View style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
-        <Pressable accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onCancel} />
+        <View
+          style={styles.backdrop}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onCancel}
+        />
         <View style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom }]}>
           <Text role="heading" allowFontScaling={false} style={[titleStyle, styles.title]}>
             {title}

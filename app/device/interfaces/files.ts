@@ -35,7 +35,7 @@ export interface FileService {
   shareText(text: string): Promise<void>;
   /** Picks a CSV or xlsx file. Resolves to `null` when cancelled. */
   pickSpreadsheet(): Promise<PickedFile | null>;
-  /** Picks a photo, converting HEIC to JPEG. Resolves to `null` when cancelled. */
+  /** Picks a photo. HEIC becomes JPEG. Resolves to `null` when cancelled. */
   pickImage(): Promise<PickedFile | null>;
   /** Deletes every downloaded, written, cached and picked file. */
   clearAll(): Promise<void>;
