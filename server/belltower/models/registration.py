@@ -55,6 +55,8 @@ class Registration(SchoolOwned, Base):
     is_marked_complete: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     checked_in_at: Mapped[datetime | None]
+    # The time of the latest undo. It voids every scan with an earlier time.
+    undone_at: Mapped[datetime | None]
     qr_signature: Mapped[bytes]
 
     event: Mapped[Event] = relationship(foreign_keys="Registration.event_id")

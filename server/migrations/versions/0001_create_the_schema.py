@@ -492,6 +492,7 @@ def upgrade() -> None:
         sa.Column("is_marked_complete", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("undone_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("qr_signature", sa.LargeBinary(), nullable=False),
         sa.ForeignKeyConstraint(
             ["event_id", "school_id"],
@@ -590,9 +591,66 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "school_id", name=op.f("uq_chat_message_id_school_id")),
     )
     op.create_index(op.f("ix_chat_message_author_id"), "chat_message", ["author_id"], unique=False)
+    op.create_table(
+        "checkin_scan",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("registration_id", sa.Uuid(), nullable=True),
+        sa.Column("scanned_by", sa.Uuid(), nullable=False),
+        sa.Column("scanned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "checked_in",
+                "already_checked_in",
+                "undone",
+                "voided",
+                "invalid_ticket",
+                "not_registered",
+                "outside_checkin_window",
+                name="scanoutcome",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_open_conflict", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["registration_id", "school_id"],
+            ["registration.id", "registration.school_id"],
+            name=op.f("fk_checkin_scan_registration_id_school_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["scanned_by", "school_id"],
+            ["user_account.id", "user_account.school_id"],
+            name=op.f("fk_checkin_scan_scanned_by_school_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["school.id"], name=op.f("fk_checkin_scan_school_id")
+        ),
+        sa.PrimaryKeyConstraint("id", "school_id", name=op.f("pk_checkin_scan")),
+    )
+    op.create_index(
+        "ix_checkin_scan_conflict",
+        "checkin_scan",
+        ["school_id"],
+        unique=False,
+        postgresql_where=sa.text("is_open_conflict"),
+    )
+    op.create_index(
+        op.f("ix_checkin_scan_registration_id"), "checkin_scan", ["registration_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_checkin_scan_registration_id"), table_name="checkin_scan")
+    op.drop_index(
+        "ix_checkin_scan_conflict",
+        table_name="checkin_scan",
+        postgresql_where=sa.text("is_open_conflict"),
+    )
+    op.drop_table("checkin_scan")
     op.drop_index(op.f("ix_chat_message_author_id"), table_name="chat_message")
     op.drop_table("chat_message")
     op.drop_table("certificate")

@@ -1,0 +1,135 @@
+"""The statements of a sync. Each takes the whole batch as arrays, so their number is constant."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import TableValuedAlias, Uuid, any_, bindparam, cast, func, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.orm import QueryableAttribute
+
+from belltower.database import db_session, get_scoped_school_id
+from belltower.models.checkin_scan import VALID_SCAN_OUTCOMES, CheckinScan, ScanOutcome
+from belltower.models.event import Event
+from belltower.models.registration import Registration
+from belltower.schemas.checkins import ScanResult
+from belltower.services.checkin_rules import AttendanceState, EventTiming
+
+
+@dataclass(frozen=True)
+class ScanRecord:
+    id: UUID
+    registration_id: UUID | None
+    scanned_at: datetime
+    outcome: ScanOutcome
+    checked_in_at: datetime | None
+    is_open_conflict: bool
+
+
+def _build_row_source(name: str, *columns: QueryableAttribute[Any]) -> TableValuedAlias:
+    """Build a table from one array parameter for each column. `_build_arrays` fills them."""
+    arrays = [cast(bindparam(f"{name}_{column.key}"), ARRAY(column.type)) for column in columns]
+    column_names = [column.key for column in columns]
+    return func.unnest(*arrays).table_valued(*column_names).render_derived(name)
+
+
+def _build_arrays(source: TableValuedAlias, rows: Collection[object]) -> dict[str, list[object]]:
+    return {
+        f"{source.name}_{column.key}": [getattr(row, column.key) for row in rows]
+        for column in source.c
+    }
+
+
+ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
+# A shared lock excludes seat changes and the worker, and lets the gates run in parallel.
+LOCK_EVENTS = (
+    select(Event.id, Event.status, Event.start_at, Event.end_at)
+    .where(Event.id == ANY_ID)
+    .order_by(Event.id)
+    .with_for_update(read=True)
+)
+LOCK_REGISTRATIONS = (
+    select(
+        Registration.id,
+        Registration.event_id,
+        Registration.status,
+        Registration.checked_in_at,
+        Registration.undone_at,
+        Registration.is_marked_complete,
+    )
+    .where(Registration.id == ANY_ID)
+    .order_by(Registration.id)
+    .with_for_update(key_share=True)
+)
+SELECT_RESULTS = select(CheckinScan.id, CheckinScan.outcome, CheckinScan.checked_in_at).where(
+    CheckinScan.id == ANY_ID
+)
+SELECT_VALID_SCANS = select(CheckinScan.registration_id, CheckinScan.scanned_at).where(
+    CheckinScan.registration_id == ANY_ID, CheckinScan.outcome.in_(VALID_SCAN_OUTCOMES)
+)
+SCAN_ROWS = _build_row_source(
+    "new_scan",
+    CheckinScan.id,
+    CheckinScan.registration_id,
+    CheckinScan.scanned_at,
+    CheckinScan.outcome,
+    CheckinScan.checked_in_at,
+    CheckinScan.is_open_conflict,
+)
+STATE_ROWS = _build_row_source(
+    "new_state",
+    Registration.id,
+    Registration.status,
+    Registration.checked_in_at,
+    Registration.undone_at,
+    Registration.is_marked_complete,
+)
+UPDATE_REGISTRATIONS = (
+    update(Registration)
+    .where(Registration.id == STATE_ROWS.c.id)
+    .values({column.key: column for column in STATE_ROWS.c if column.key != "id"})
+)
+INSERT_SCANS_AND_UPDATE_REGISTRATIONS = (
+    insert(CheckinScan)
+    .from_select(
+        [*SCAN_ROWS.c.keys(), "school_id", "scanned_by"],
+        select(SCAN_ROWS, bindparam("scope_id", type_=Uuid), bindparam("staff_id", type_=Uuid)),
+    )
+    # Two requests can carry the same invalid scan, which takes no registration's lock.
+    .on_conflict_do_nothing()
+    .add_cte(UPDATE_REGISTRATIONS.cte())
+)
+
+
+def lock_event_timings(event_ids: Collection[UUID]) -> dict[UUID, EventTiming]:
+    rows = db_session.execute(LOCK_EVENTS, {"ids": list(event_ids)})
+    return {event_id: EventTiming(*timing) for event_id, *timing in rows}
+
+
+def lock_attendance_states(registration_ids: Collection[UUID]) -> dict[UUID, AttendanceState]:
+    rows = db_session.execute(LOCK_REGISTRATIONS, {"ids": list(registration_ids)})
+    return {row.id: AttendanceState(*row) for row in rows}
+
+
+def load_stored_results(scan_ids: Collection[UUID]) -> dict[UUID, ScanResult]:
+    rows = db_session.execute(SELECT_RESULTS, {"ids": list(scan_ids)})
+    return {row.id: ScanResult.model_validate(row) for row in rows}
+
+
+def load_valid_scan_times(states: dict[UUID, AttendanceState]) -> None:
+    for row in db_session.execute(SELECT_VALID_SCANS, {"ids": list(states)}):
+        states[row.registration_id].valid_scan_times.append(row.scanned_at)
+
+
+def store_scans(
+    staff_id: UUID, records: Sequence[ScanRecord], states: Collection[AttendanceState]
+) -> None:
+    """Write the scans and the states, which must come from `lock_attendance_states`."""
+    scan_arrays = _build_arrays(SCAN_ROWS, records)
+    state_arrays = _build_arrays(STATE_ROWS, states)
+    db_session.connection().execute(
+        INSERT_SCANS_AND_UPDATE_REGISTRATIONS,
+        {"scope_id": get_scoped_school_id(), "staff_id": staff_id, **scan_arrays, **state_arrays},
+    )
