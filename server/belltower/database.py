@@ -2,14 +2,14 @@
 
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from dataclasses import dataclass
 from functools import lru_cache
 from typing import Any, cast
 from uuid import UUID
 
 import structlog
-from flask import Flask
-from flask_sqlalchemy_lite import SQLAlchemy
-from sqlalchemy import Connection, event
+from flask import Flask, current_app, g
+from sqlalchemy import Connection, Engine, create_engine, event
 from sqlalchemy.orm import ORMExecuteState, Session, with_loader_criteria
 from sqlalchemy.orm.util import LoaderCriteriaOption
 from werkzeug.local import LocalProxy
@@ -35,8 +35,30 @@ class SchoolScopedSession(Session):
     """
 
 
-database = SQLAlchemy(session_options={"class_": SchoolScopedSession, "expire_on_commit": False})
-db_session = cast(Session, LocalProxy(database.get_session))
+@dataclass(frozen=True)
+class Engines:
+    transactional: Engine
+    autocommit: Engine
+
+
+def get_engines() -> Engines:
+    engines: Engines = current_app.extensions["engines"]
+    return engines
+
+
+def _get_session() -> Session:
+    if "db_session" not in g:
+        g.db_session = SchoolScopedSession(get_engines().transactional, expire_on_commit=False)
+    session: Session = g.db_session
+    return session
+
+
+def _close_session(_error: BaseException | None) -> None:
+    if "db_session" in g:
+        g.pop("db_session").close()
+
+
+db_session = cast(Session, LocalProxy(_get_session))
 
 
 def init_database(app: Flask, database_url: str) -> None:
@@ -54,16 +76,18 @@ def init_database(app: Flask, database_url: str) -> None:
             f" -c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_MS}",
         },
     }
-    app.config["SQLALCHEMY_ENGINES"] = {
-        "default": engine_options | {"isolation_level": "READ COMMITTED"},
-        "autocommit": engine_options | {"isolation_level": "AUTOCOMMIT", "pool_pre_ping": True},
-    }
-    database.init_app(app)
+    app.extensions["engines"] = Engines(
+        transactional=create_engine(isolation_level="READ COMMITTED", **engine_options),
+        autocommit=create_engine(
+            isolation_level="AUTOCOMMIT", pool_pre_ping=True, **engine_options
+        ),
+    )
+    app.teardown_appcontext(_close_session)
 
 
 def connect_autocommit() -> Connection:
     """Open a connection outside the current transaction, from a pool of its own."""
-    return database.get_engine("autocommit").connect()
+    return get_engines().autocommit.connect()
 
 
 def scope_to_school(school_id: UUID) -> None:
@@ -91,7 +115,7 @@ def release_connection() -> None:
 @contextmanager
 def begin_transaction(school_id: UUID | None = None) -> Iterator[None]:
     """Commit on success, roll back on an exception, and release the connection either way."""
-    session = database.get_session()
+    session = _get_session()
     try:
         if school_id is not None:
             scope_to_school(school_id)

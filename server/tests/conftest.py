@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import create_engine
 
 from belltower.app import create_app
-from belltower.database import database
+from belltower.database import get_engines
 from belltower.models import load_metadata
 from belltower.realtime.push_sender import SocketPushSender
 from belltower.settings import Settings
@@ -46,8 +46,8 @@ def session_app(settings):
     app.testing = True
     yield app
     with app.app_context():
-        for app_engine in database.engines.values():
-            app_engine.dispose()
+        get_engines().transactional.dispose()
+        get_engines().autocommit.dispose()
 
 
 @pytest.fixture

@@ -2,18 +2,41 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
-from typing import Any
+from typing import Annotated, Any
+from uuid import UUID
 
-from sqlakeyset import InvalidPage, select_page, unserialize_bookmark
-from sqlalchemy import Row, Select
+from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic_core import from_json, to_json
+from sqlalchemy import (
+    BigInteger,
+    BindParameter,
+    DateTime,
+    Integer,
+    Row,
+    Select,
+    String,
+    Uuid,
+    literal,
+    tuple_,
+)
 from sqlalchemy.orm import QueryableAttribute
+from sqlalchemy.types import TypeEngine
 
-from belltower.database import database
+from belltower.database import db_session
 from belltower.errors import InvalidInputError
 
 DEFAULT_PAGE_SIZE = 50
 
 SortColumns = Sequence[QueryableAttribute[Any]]
+
+# The values that PostgreSQL accepts for each type of sort column, most specific type first.
+CURSOR_VALUE_ADAPTERS: dict[type[TypeEngine[Any]], TypeAdapter[Any]] = {
+    BigInteger: TypeAdapter(Annotated[int, Field(ge=0, lt=2**63)]),
+    Integer: TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)]),
+    String: TypeAdapter(Annotated[str, Field(pattern=r"^[^\x00]*$")]),
+    DateTime: TypeAdapter(AwareDatetime),
+    Uuid: TypeAdapter(UUID),
+}
 
 
 def fetch_page(
@@ -23,31 +46,39 @@ def fetch_page(
     *,
     descending: bool = False,
     page_size: int = DEFAULT_PAGE_SIZE,
-) -> tuple[list[Row[*tuple[Any, ...]]], str | None]:
+) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
     """Return one page of rows and the next cursor.
 
     `sort_columns` must be unique together, and never NULL in the selected rows.
     """
-    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    page = select_page(
-        database.get_session(),
-        statement.order_by(*ordering),
-        per_page=page_size,
-        after=_decode_cursor(cursor, sort_columns) if cursor else None,
-    )
-    if not page.paging.has_next:
-        return list(page), None
-    return list(page), urlsafe_b64encode(page.paging.bookmark_next.encode()).decode()
+    if cursor:
+        sort_key, last_key = tuple_(*sort_columns), tuple_(*_decode_cursor(cursor, sort_columns))
+        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
+    ordering = [column.desc() if descending else column for column in sort_columns]
+    statement = statement.add_columns(*sort_columns).order_by(*ordering).limit(page_size + 1)
+    result = db_session.execute(statement).freeze()
+    column_count = len(result().keys()) - len(sort_columns)
+    rows = result().columns(*range(column_count)).fetchmany(page_size)
+    if len(result.data) <= page_size:
+        return rows, None
+    last_values = tuple(result.data[page_size - 1])[column_count:]
+    return rows, urlsafe_b64encode(to_json(last_values)).decode()
 
 
-def _decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[Any, ...]:
-    error = InvalidInputError({"cursor": "cursor does not belong to this list"})
+def _decode_cursor(cursor: str, sort_columns: SortColumns) -> list[BindParameter[Any]]:
     try:
-        bookmark = urlsafe_b64decode(cursor).decode()
-        keyset = unserialize_bookmark(bookmark).place or ()
-    except (ValueError, InvalidPage) as cause:
-        raise error from cause
-    expected_types = [column.type.python_type for column in sort_columns]
-    if "\x00" in bookmark or [type(value) for value in keyset] != expected_types:
-        raise error
-    return tuple(keyset)
+        values = from_json(urlsafe_b64decode(cursor))
+        return [
+            literal(_get_value_adapter(column).validate_python(value), column.type)
+            for column, value in zip(sort_columns, values, strict=True)
+        ]
+    except (ValueError, TypeError) as error:
+        raise InvalidInputError({"cursor": "cursor does not belong to this list"}) from error
+
+
+def _get_value_adapter(column: QueryableAttribute[Any]) -> TypeAdapter[Any]:
+    return next(
+        adapter
+        for column_type, adapter in CURSOR_VALUE_ADAPTERS.items()
+        if isinstance(column.type, column_type)
+    )

@@ -1,8 +1,9 @@
 """Rules for the sessions that one user chooses at an event."""
 
 from collections.abc import Collection, Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from itertools import pairwise
+from typing import Protocol, TypeVar
 from uuid import UUID
 
 from sqlalchemy import select
@@ -13,6 +14,17 @@ from belltower.models.event import Event
 from belltower.models.event_session import EventSession
 
 SESSION_BUFFER = timedelta(minutes=5)
+
+
+class TimeRange(Protocol):
+    @property
+    def start_at(self) -> datetime: ...
+
+    @property
+    def end_at(self) -> datetime: ...
+
+
+TimeRangeT = TypeVar("TimeRangeT", bound=TimeRange)
 
 
 def load_sessions(event: Event, session_ids: Collection[UUID] | None = None) -> list[EventSession]:
@@ -47,8 +59,8 @@ def resolve_session_choice(event: Event, session_ids: Collection[UUID]) -> list[
 
 
 def find_overlapping_sessions(
-    sessions: Sequence[EventSession],
-) -> tuple[EventSession, EventSession] | None:
+    sessions: Sequence[TimeRangeT],
+) -> tuple[TimeRangeT, TimeRangeT] | None:
     for earlier, later in pairwise(sorted(sessions, key=lambda session: session.start_at)):
         if later.start_at < earlier.end_at + SESSION_BUFFER:
             return earlier, later
