@@ -95,6 +95,10 @@ module.exports = defineConfig([
   {
     // Jest's mock factories cannot use imports, and Playwright names its fixture callback `use`.
     files: ['{test,e2e}/**'],
-    rules: { '@typescript-eslint/no-require-imports': 'off', 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }],
+    },
   },
 ]);
