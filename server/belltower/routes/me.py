@@ -1,6 +1,7 @@
 from apiflask import APIBlueprint
 
-from belltower.schemas.me import CurrentUser
+from belltower.schemas.me import CurrentUser, CurrentUserUpdate
+from belltower.services import preferences
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("me", __name__)
@@ -11,3 +12,13 @@ blueprint = APIBlueprint("me", __name__)
 @blueprint.output(CurrentUser)
 def get_me() -> CurrentUser:
     return CurrentUser.model_validate(get_current_user())
+
+
+@blueprint.patch("/me")
+@require_access(Access.MEMBER)
+@blueprint.input(CurrentUserUpdate, arg_name="body")
+@blueprint.output(CurrentUser)
+def update_me(body: CurrentUserUpdate) -> CurrentUser:
+    user = get_current_user()
+    preferences.set_muted_notification_kinds(user, body.muted_notification_kinds)
+    return CurrentUser.model_validate(user)

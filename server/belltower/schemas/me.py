@@ -1,8 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from belltower.models.enums import NotificationKind, Role
-from belltower.schemas.base import ResponseModel
+from belltower.schemas.base import RequestModel, ResponseModel
 from belltower.schemas.schools import SchoolDetail
 
 
@@ -14,4 +16,9 @@ class CurrentUser(ResponseModel):
     is_admin: bool
     muted_notification_kinds: list[NotificationKind]
     deletion_requested_at: datetime | None
+    deletion_due_at: datetime | None
     school: SchoolDetail
+
+
+class CurrentUserUpdate(RequestModel):
+    muted_notification_kinds: list[NotificationKind] = Field(max_length=len(NotificationKind))

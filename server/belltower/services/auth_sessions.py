@@ -14,6 +14,7 @@ from belltower.errors import UnauthorizedError
 from belltower.models.auth_session import AuthSession
 from belltower.models.user import User
 from belltower.realtime.broadcasts import broadcast_revoked_sessions
+from belltower.schemas.auth import TokenResponse
 from belltower.services.keys import derive_key
 
 SCHOOL_SIGN_IN_LIFETIME = timedelta(days=30)
@@ -39,6 +40,12 @@ def issue_access_token(user: User, lifetime: timedelta) -> str:
     db_session.add(auth_session)
     claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
     return jwt.encode(claims, _load_signing_key())
+
+
+def start_session(user: User, lifetime: timedelta) -> TokenResponse:
+    return TokenResponse(
+        access_token=issue_access_token(user, lifetime), expires_in=int(lifetime.total_seconds())
+    )
 
 
 def decode_access_token(access_token: str) -> UUID:

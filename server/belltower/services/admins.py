@@ -1,0 +1,23 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from belltower.database import db_session
+from belltower.errors import ConflictError
+from belltower.models.school import School
+from belltower.models.user import User
+
+
+def list_active_admin_ids() -> Sequence[UUID]:
+    return db_session.scalars(select(User.id).where(User.is_admin, User.is_active)).all()
+
+
+def require_other_active_admin(user: User) -> None:
+    """Raise ConflictError if `user` is the last active admin. Call it before changing `user`."""
+    # The school's row lock stops two admins from removing each other concurrently.
+    db_session.execute(
+        select(School.id).where(School.id == user.school_id).with_for_update(key_share=True)
+    )
+    if list_active_admin_ids() == [user.id]:
+        raise ConflictError("last_admin", f"user_id={user.id} is the school's last active admin")
