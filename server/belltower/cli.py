@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Any
+from functools import partial
 
 import click
 from sqlalchemy.exc import OperationalError, ProgrammingError
@@ -22,10 +22,7 @@ def _require_text(value: str) -> str:
     return value.strip()
 
 
-def _declare_text_option(*names: str, **attributes: Any) -> Any:
-    return click.option(*names, type=_require_text, required=True, metavar="TEXT", **attributes)
-
-
+_declare_text_option = partial(click.option, type=_require_text, required=True, metavar="TEXT")
 declare_client_secret_option = _declare_text_option(
     "--client-secret",
     prompt=True,

@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-import oidc_provider_mock
+import oidc_provider_mock  # type: ignore[import-untyped]
 from flask import Flask
 from jinja2 import ChoiceLoader, FileSystemLoader
 
@@ -25,7 +25,7 @@ def create_identity_provider_app() -> Flask:
         )
         for login in TEST_LOGINS
     ]
-    app = oidc_provider_mock.app(require_nonce=True, user_claims=users)
+    app: Flask = oidc_provider_mock.app(require_nonce=True, user_claims=users)
     loaders = [FileSystemLoader(TEMPLATE_DIRECTORY), app.create_global_jinja_loader()]
     app.jinja_env.loader = ChoiceLoader(loaders)
     app.jinja_env.globals["test_logins"] = TEST_LOGINS

@@ -3,9 +3,9 @@
 import hashlib
 import hmac
 import secrets
+from base64 import urlsafe_b64encode
 from datetime import timedelta
 
-from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from sqlalchemy import delete
 
 from belltower.clock import get_current_time
@@ -68,7 +68,8 @@ def _consume_authorization_code(authorization_code: str) -> AuthorizationCode | 
 
 
 def _is_valid_exchange(stored_code: AuthorizationCode, request: TokenRequest) -> bool:
-    code_challenge = create_s256_code_challenge(request.code_verifier)
+    verifier_hash = hashlib.sha256(request.code_verifier.encode()).digest()
+    code_challenge = urlsafe_b64encode(verifier_hash).decode().rstrip("=")
     return (
         get_current_time() < stored_code.expires_at
         and request.redirect_uri == stored_code.redirect_uri

@@ -136,6 +136,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deletion_reminded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
             "role = 'staff' OR NOT is_admin", name=op.f("ck_user_account_admin_is_staff")
@@ -149,6 +150,13 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "school_id", "sso_subject", name=op.f("uq_user_account_school_id_sso_subject")
         ),
+    )
+    op.create_index(
+        "ix_user_account_pending_deletion",
+        "user_account",
+        ["school_id", "deletion_requested_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND deleted_at IS NULL"),
     )
     op.create_index(
         op.f("ix_user_account_school_id_name_id"),
@@ -195,6 +203,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_session")),
     )
     op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
+    op.create_table(
+        "authorization_code",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("redirect_uri", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["school.id"], name=op.f("fk_authorization_code_school_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "school_id"],
+            ["user_account.id", "user_account.school_id"],
+            name=op.f("fk_authorization_code_user_id_school_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_authorization_code")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_authorization_code_code_hash")),
+    )
     op.create_table(
         "event",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -306,6 +334,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_event_series_id"), "event", ["series_id"], unique=False)
     op.create_index(op.f("ix_event_venue_id"), "event", ["venue_id"], unique=False)
+    op.create_table(
+        "sign_in_code",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["school.id"], name=op.f("fk_sign_in_code_school_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "school_id"],
+            ["user_account.id", "user_account.school_id"],
+            name=op.f("fk_sign_in_code_user_id_school_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_code")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_sign_in_code_code_hash")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_sign_in_code_user_id")),
+    )
     op.create_table(
         "audit_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -671,16 +719,23 @@ def downgrade() -> None:
     op.drop_table("channel")
     op.drop_index(op.f("ix_audit_entry_school_id_created_at_id"), table_name="audit_entry")
     op.drop_table("audit_entry")
+    op.drop_table("sign_in_code")
     op.drop_index(op.f("ix_event_venue_id"), table_name="event")
     op.drop_index(op.f("ix_event_series_id"), table_name="event")
     op.drop_index(op.f("ix_event_school_id_status_start_at_id"), table_name="event")
     op.drop_index(op.f("ix_event_category_id"), table_name="event")
     op.drop_table("event")
+    op.drop_table("authorization_code")
     op.drop_index(op.f("ix_auth_session_user_id"), table_name="auth_session")
     op.drop_table("auth_session")
     op.drop_index(op.f("ix_venue_school_id_name_id"), table_name="venue")
     op.drop_table("venue")
     op.drop_index(op.f("ix_user_account_school_id_name_id"), table_name="user_account")
+    op.drop_index(
+        "ix_user_account_pending_deletion",
+        table_name="user_account",
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND deleted_at IS NULL"),
+    )
     op.drop_table("user_account")
     op.drop_table("stored_image")
     op.drop_table("category")
