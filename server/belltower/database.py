@@ -79,7 +79,9 @@ def init_database(app: Flask, database_url: str) -> None:
     app.extensions["engines"] = Engines(
         transactional=create_engine(isolation_level="READ COMMITTED", **engine_options),
         autocommit=create_engine(
-            isolation_level="AUTOCOMMIT", pool_pre_ping=True, **engine_options
+            isolation_level="AUTOCOMMIT",
+            pool_pre_ping=True,
+            **engine_options,
         ),
     )
     app.teardown_appcontext(_close_session)

@@ -19,4 +19,6 @@ class PydanticJsonProvider(JSONProvider):
 
 class JsonRequest(Request):
     def on_json_loading_failed(self, e: ValueError | None) -> Any:
+        if not self.get_data():
+            return {}
         raise InvalidInputError({"body": f"body is not valid JSON: {e}"})
