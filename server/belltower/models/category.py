@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped
 
 from belltower.models.base import Base, SchoolOwned
@@ -27,7 +27,10 @@ class CategoryIcon(StrEnum):
 
 class Category(SchoolOwned, Base):
     __tablename__ = "category"
-    __table_args__ = (UniqueConstraint("id", "school_id"), UniqueConstraint("school_id", "name"))
+    __table_args__ = (
+        UniqueConstraint("id", "school_id"),
+        Index("uq_category_name", "school_id", text("lower(name)"), unique=True),
+    )
 
     name: Mapped[str]
     color: Mapped[str]

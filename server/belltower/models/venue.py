@@ -1,4 +1,4 @@
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belltower.models.base import Base, SchoolOwned
@@ -10,6 +10,14 @@ class Venue(SchoolOwned, Base):
         UniqueConstraint("id", "school_id"),
         CheckConstraint("lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", "coordinate_range"),
         Index(None, "school_id", "name", "id"),
+        Index(
+            "uq_venue_name_building_floor",
+            "school_id",
+            text("lower(name)"),
+            text("lower(building)"),
+            text("lower(floor)"),
+            unique=True,
+        ),
     )
 
     name: Mapped[str]

@@ -1,9 +1,65 @@
-from sqlalchemy import select
+from uuid import UUID
+
+from sqlalchemy import func, select
 
 from belltower.database import db_session
+from belltower.errors import ConflictError
 from belltower.models.category import Category
-from belltower.schemas.categories import CategoryPage
+from belltower.models.event import Event
+from belltower.schemas.categories import CategoryDetail, CategoryInput, CategoryPage
+from belltower.services.campus_locks import lock_campus, lock_for_deletion
+from belltower.services.lookup import get_by_id
+
+MAX_CATEGORY_COUNT = 50
 
 
 def list_categories() -> CategoryPage:
-    return CategoryPage(items=list(db_session.scalars(select(Category).order_by(Category.name))))
+    statement = select(Category).order_by(func.lower(Category.name))
+    return CategoryPage(items=list(db_session.scalars(statement)))
+
+
+def create_category(values: CategoryInput) -> CategoryDetail:
+    lock_campus()
+    _require_unique_name(values.name, category_id=None)
+    if db_session.execute(select(func.count(Category.id))).scalar_one() >= MAX_CATEGORY_COUNT:
+        raise ConflictError(
+            "too_many_categories",
+            f"the school has reached max_count={MAX_CATEGORY_COUNT} categories",
+            max_count=MAX_CATEGORY_COUNT,
+        )
+    category = Category(**values.model_dump())
+    db_session.add(category)
+    db_session.flush()
+    return CategoryDetail.model_validate(category)
+
+
+def update_category(category_id: UUID, values: CategoryInput) -> CategoryDetail:
+    lock_campus()
+    category = get_by_id(Category, category_id)
+    _require_unique_name(values.name, category_id)
+    category.name, category.color, category.icon = values.name, values.color, values.icon
+    return CategoryDetail.model_validate(category)
+
+
+def delete_category(category_id: UUID) -> None:
+    category = lock_for_deletion(Category, category_id)
+    statement = select(func.count(Event.id)).where(Event.category_id == category_id)
+    if event_count := db_session.scalar(statement):
+        raise ConflictError(
+            "category_in_use",
+            f"category_id={category_id} is used by event_count={event_count}",
+            event_count=event_count,
+        )
+    db_session.delete(category)
+
+
+def _require_unique_name(name: str, category_id: UUID | None) -> None:
+    existing_id = db_session.scalar(
+        select(Category.id).where(func.lower(Category.name) == func.lower(name))
+    )
+    if existing_id not in (None, category_id):
+        raise ConflictError(
+            "duplicate_category",
+            f"category_id={existing_id} has the same name",
+            existing_id=existing_id,
+        )

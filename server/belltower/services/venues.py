@@ -1,7 +1,15 @@
-from sqlalchemy import select
+from uuid import UUID
 
+from sqlalchemy import func, select, union
+
+from belltower.database import db_session
+from belltower.errors import ConflictError
+from belltower.models.event import Event
+from belltower.models.event_session import EventSession
 from belltower.models.venue import Venue
-from belltower.schemas.venues import VenuePage
+from belltower.schemas.venues import VenueDetail, VenueInput, VenuePage
+from belltower.services.campus_locks import lock_campus, lock_for_deletion
+from belltower.services.lookup import get_by_id
 from belltower.services.pagination import fetch_page
 
 VENUE_PAGE_SIZE = 500
@@ -12,3 +20,52 @@ def list_venues(cursor: str | None) -> VenuePage:
         select(Venue), [Venue.name, Venue.id], cursor, page_size=VENUE_PAGE_SIZE
     )
     return VenuePage(items=[venue for (venue,) in rows], next_cursor=next_cursor)
+
+
+def create_venue(values: VenueInput) -> VenueDetail:
+    lock_campus()
+    _require_unique_venue(values, venue_id=None)
+    venue = Venue(**values.model_dump())
+    db_session.add(venue)
+    db_session.flush()
+    return VenueDetail.model_validate(venue)
+
+
+def update_venue(venue_id: UUID, values: VenueInput) -> VenueDetail:
+    lock_campus()
+    venue = get_by_id(Venue, venue_id)
+    _require_unique_venue(values, venue_id)
+    for field_name, value in values:
+        setattr(venue, field_name, value)
+    return VenueDetail.model_validate(venue)
+
+
+def delete_venue(venue_id: UUID) -> None:
+    venue = lock_for_deletion(Venue, venue_id)
+    event_ids = union(
+        select(Event.id).where(Event.venue_id == venue_id),
+        select(EventSession.event_id).where(EventSession.venue_id == venue_id),
+    )
+    if event_count := db_session.scalar(select(func.count()).select_from(event_ids.subquery())):
+        raise ConflictError(
+            "venue_in_use",
+            f"venue_id={venue_id} is used by event_count={event_count}",
+            event_count=event_count,
+        )
+    db_session.delete(venue)
+
+
+def _require_unique_venue(values: VenueInput, venue_id: UUID | None) -> None:
+    existing_id = db_session.scalar(
+        select(Venue.id).where(
+            func.lower(Venue.name) == func.lower(values.name),
+            func.lower(Venue.building) == func.lower(values.building),
+            func.lower(Venue.floor) == func.lower(values.floor),
+        )
+    )
+    if existing_id not in (None, venue_id):
+        raise ConflictError(
+            "duplicate_venue",
+            f"venue_id={existing_id} has the same name, building and floor",
+            existing_id=existing_id,
+        )

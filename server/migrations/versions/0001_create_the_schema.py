@@ -84,7 +84,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["school_id"], ["school.id"], name=op.f("fk_category_school_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_category")),
         sa.UniqueConstraint("id", "school_id", name=op.f("uq_category_id_school_id")),
-        sa.UniqueConstraint("school_id", "name", name=op.f("uq_category_school_id_name")),
+    )
+    op.create_index(
+        "uq_category_name", "category", ["school_id", sa.literal_column("lower(name)")], unique=True
     )
     op.create_table(
         "stored_image",
@@ -184,6 +186,17 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_venue_school_id_name_id"), "venue", ["school_id", "name", "id"], unique=False
+    )
+    op.create_index(
+        "uq_venue_name_building_floor",
+        "venue",
+        [
+            "school_id",
+            sa.literal_column("lower(name)"),
+            sa.literal_column("lower(building)"),
+            sa.literal_column("lower(floor)"),
+        ],
+        unique=True,
     )
     op.create_table(
         "auth_session",
@@ -728,6 +741,7 @@ def downgrade() -> None:
     op.drop_table("authorization_code")
     op.drop_index(op.f("ix_auth_session_user_id"), table_name="auth_session")
     op.drop_table("auth_session")
+    op.drop_index("uq_venue_name_building_floor", table_name="venue")
     op.drop_index(op.f("ix_venue_school_id_name_id"), table_name="venue")
     op.drop_table("venue")
     op.drop_index(op.f("ix_user_account_school_id_name_id"), table_name="user_account")
@@ -738,6 +752,7 @@ def downgrade() -> None:
     )
     op.drop_table("user_account")
     op.drop_table("stored_image")
+    op.drop_index("uq_category_name", table_name="category")
     op.drop_table("category")
     op.drop_table("school")
     op.drop_table("rate_limit_counter")
