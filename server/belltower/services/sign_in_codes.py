@@ -18,7 +18,7 @@ from belltower.models.user import User
 from belltower.schemas.auth import SignInCodeRedemption, TokenResponse
 from belltower.services.auth_sessions import SIGN_IN_CODE_SESSION_LIFETIME, start_session
 from belltower.services.keys import derive_key
-from belltower.services.rate_limits import RateLimit, enforce_rate_limit
+from belltower.services.rate_limits import RateLimit, enforce_rate_limit, require_remaining_attempts
 from belltower.services.user_locks import lock_user
 
 # Crockford's base 32: 5 bits a character, and no two characters that look alike.
@@ -66,6 +66,7 @@ def revoke_sign_in_codes(user_ids: Collection[UUID]) -> None:
 
 
 def redeem_sign_in_code(redemption: SignInCodeRedemption, ip_address: str | None) -> TokenResponse:
+    require_remaining_attempts(FAILED_REDEMPTION_LIMIT, ip_address)
     user = _consume_code(redemption)
     if user is None:
         enforce_rate_limit(FAILED_REDEMPTION_LIMIT, ip_address)
