@@ -50,7 +50,7 @@ class Event(SchoolOwned, Base):
     description: Mapped[str] = mapped_column(default="")
     category_id: Mapped[UUID | None] = mapped_column(index=True)
     venue_id: Mapped[UUID | None] = mapped_column(index=True)
-    cover_image_id: Mapped[UUID | None]
+    cover_image_id: Mapped[UUID | None] = mapped_column(index=True)
     audience_roles: Mapped[list[Role]] = mapped_column(build_enum_array_type(Role), default=list)
     status: Mapped[EventStatus] = mapped_column(default=EventStatus.DRAFT)
     cancellation_reason: Mapped[str | None]

@@ -65,7 +65,8 @@ def publish_events(body: EventBatchPublication) -> EventPage:
 
 @blueprint.post("/events/<uuid:event_id>/cancel")
 @require_access(Access.STAFF)
-@blueprint.input(EventCancellation, arg_name="body")
+# Unlike location="json", this accepts a request without a body.
+@blueprint.input(EventCancellation, location="json_or_form", arg_name="body")
 @blueprint.output(EventDetail)
 def cancel_event(event_id: UUID, body: EventCancellation) -> EventDetail:
     return event_lifecycle.cancel_event(get_current_user(), event_id, body.reason)

@@ -45,6 +45,7 @@ class EventSessionInput(TimeRangeInput):
 class EventFields(RequestModel):
     description: EventDescription = ""
     category_id: UUID | None = None
+    cover_image_id: UUID | None = Field(default=None, description="From `POST /event-covers`.")
     audience_roles: AudienceRoles = Field(default_factory=list)
     venue_id: UUID | None = None
     capacity: Capacity | None = None
@@ -84,6 +85,10 @@ class EventSeriesCreate(RequestModel):
 class EventBatchPublication(RequestModel):
     # A whole series: the original and its repeats.
     event_ids: list[UUID] = Field(min_length=1, max_length=MAX_SERIES_EVENT_COUNT + 1)
+
+
+class UploadedCover(ResponseModel):
+    image_id: UUID
 
 
 class EventCounts(ResponseModel):

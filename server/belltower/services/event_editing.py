@@ -8,11 +8,13 @@ from belltower.models.category import Category
 from belltower.models.channel import Channel
 from belltower.models.enums import CertificateType, Feature
 from belltower.models.event import Event, EventStatus
+from belltower.models.image import StoredImage
 from belltower.models.user import User
 from belltower.schemas.event_editing import EventCreate, EventFields, EventUpdate
 from belltower.schemas.events import EventDetail
 from belltower.services import event_rules, event_sessions
 from belltower.services.event_changes import Schedule, apply_schedule_change
+from belltower.services.event_covers import record_cover_change
 from belltower.services.event_queries import get_event_detail
 from belltower.services.lookup import get_by_id
 from belltower.services.schools import require_feature
@@ -38,6 +40,7 @@ def create_event(user: User, body: EventCreate) -> EventDetail:
     db_session.add(event)
     db_session.flush()
     event_sessions.upsert_sessions(sessions)
+    record_cover_change(None, event.cover_image_id)
     return get_event_detail(user, event.id)
 
 
@@ -78,6 +81,8 @@ def update_event(user: User, event_id: UUID, body: EventUpdate) -> EventDetail:
 def _require_existing_references(body: EventFields) -> None:
     if body.category_id is not None:
         get_by_id(Category, body.category_id)
+    if body.cover_image_id is not None:
+        get_by_id(StoredImage, body.cover_image_id)
     venue_ids = {body.venue_id, *(session.venue_id for session in body.sessions)}
     event_rules.require_existing_venues([venue_id for venue_id in venue_ids if venue_id])
 
@@ -99,6 +104,7 @@ def _require_allowed_update(user: User, event: Event, body: EventUpdate) -> None
 
 
 def _assign_fields(event: Event, body: EventUpdate) -> None:
+    previous_image_id = event.cover_image_id
     excluded_names = {"version", "sessions", "confirm_session_removal"}
     for name, value in body.model_dump(exclude_unset=True, exclude=excluded_names).items():
         setattr(event, name, value)
@@ -106,3 +112,4 @@ def _assign_fields(event: Event, body: EventUpdate) -> None:
     event_rules.require_ordered_registration_window(event)
     if event.status is EventStatus.PUBLISHED:
         event_rules.require_complete_event(event)
+    record_cover_change(previous_image_id, event.cover_image_id)

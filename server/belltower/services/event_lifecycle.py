@@ -16,6 +16,7 @@ from belltower.schemas.events import EventDetail, EventPage
 from belltower.services.event_overview import summarize_events
 from belltower.services.event_queries import get_event_detail
 from belltower.services.event_rules import require_complete_event, require_editable_event
+from belltower.services.images import delete_unused_image
 from belltower.services.notifications import list_registrant_ids, notify_users
 from belltower.services.seats import lock_event
 
@@ -67,6 +68,7 @@ def delete_draft(event_id: UUID) -> None:
     if event.status is not EventStatus.DRAFT:
         raise ConflictError("event_not_draft", f"event_id={event_id} has status={event.status}")
     db_session.delete(event)
+    delete_unused_image(event.cover_image_id)
 
 
 def _publish_locked_event(event: Event) -> None:

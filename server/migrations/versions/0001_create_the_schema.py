@@ -237,6 +237,23 @@ def upgrade() -> None:
         sa.UniqueConstraint("code_hash", name=op.f("uq_authorization_code_code_hash")),
     )
     op.create_table(
+        "cover_upload",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["image_id", "school_id"],
+            ["stored_image.id", "stored_image.school_id"],
+            name=op.f("fk_cover_upload_image_id_school_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["school.id"], name=op.f("fk_cover_upload_school_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cover_upload")),
+        sa.UniqueConstraint("image_id", name=op.f("uq_cover_upload_image_id")),
+    )
+    op.create_table(
         "event",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -339,6 +356,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "school_id", name=op.f("uq_event_id_school_id")),
     )
     op.create_index(op.f("ix_event_category_id"), "event", ["category_id"], unique=False)
+    op.create_index(op.f("ix_event_cover_image_id"), "event", ["cover_image_id"], unique=False)
     op.create_index(
         op.f("ix_event_school_id_status_start_at_id"),
         "event",
@@ -736,8 +754,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_event_venue_id"), table_name="event")
     op.drop_index(op.f("ix_event_series_id"), table_name="event")
     op.drop_index(op.f("ix_event_school_id_status_start_at_id"), table_name="event")
+    op.drop_index(op.f("ix_event_cover_image_id"), table_name="event")
     op.drop_index(op.f("ix_event_category_id"), table_name="event")
     op.drop_table("event")
+    op.drop_table("cover_upload")
     op.drop_table("authorization_code")
     op.drop_index(op.f("ix_auth_session_user_id"), table_name="auth_session")
     op.drop_table("auth_session")
