@@ -1,0 +1,124 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { PickedFile } from '@/device';
+import type { DateKey } from '@/lib/schoolTime';
+import { deleteEditorDraft } from '@/stores/editorDrafts';
+
+import { hasErrorCode } from './ApiError';
+import { api } from './client';
+import { createUploadOptions } from './files';
+import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { OFFLINE_QUERY } from './queryPersistence';
+import { saveEvent, type SaveRequest, type SaveResult } from './saveEvent';
+import type { Schemas } from './types';
+
+type EventDetail = Schemas['EventDetail'];
+type Mutation<Result, Variables> = UseMutationResult<Result, Error, Variables>;
+
+interface SeriesRequest {
+  dates: DateKey[];
+  shouldPublish: boolean;
+}
+
+/** Also runs after an error, because a request that timed out may have been applied. */
+function invalidateEventQueries(): void {
+  for (const queryKey of [queryKeys.events, queryKeys.registrations, queryKeys.channels]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+function useEventMutation<Result, Variables>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+): Mutation<Result, Variables> {
+  return useMutation({ mutationFn, onSettled: invalidateEventQueries });
+}
+
+function createParams(eventId: string): { path: { event_id: string } } {
+  return { path: { event_id: eventId } };
+}
+
+export function useEventCountsQuery(): UseQueryResult<Schemas['EventCounts']> {
+  return useQuery({
+    queryKey: [...queryKeys.events, 'counts'],
+    queryFn: ({ signal }) => api.get('/events/counts', { signal }),
+    ...OFFLINE_QUERY,
+  });
+}
+
+export function useVenueClashesQuery(
+  body: Schemas['VenueClashSearch'],
+): UseQueryResult<Schemas['VenueClash'][]> {
+  return useQuery({
+    queryKey: [...queryKeys.venues, 'clashes', body],
+    queryFn:
+      body.bookings.length > 0
+        ? async ({ signal }) => (await api.post('/venue-clashes/search', { body, signal })).items
+        : skipToken,
+  });
+}
+
+export function useSaveEventMutation(): Mutation<SaveResult, SaveRequest> {
+  return useEventMutation(saveEvent);
+}
+
+export function usePublishEventMutation(eventId: string): Mutation<EventDetail, void> {
+  return useEventMutation(() =>
+    api.post('/events/{event_id}/publish', { params: createParams(eventId) }),
+  );
+}
+
+export function useCancelEventMutation(eventId: string): Mutation<void, string> {
+  return useEventMutation(async (reason) => {
+    const params = createParams(eventId);
+    await api.post('/events/{event_id}/cancel', { params, body: { reason } });
+    deleteEditorDraft(eventId);
+  });
+}
+
+export function useDeleteDraftMutation(eventId: string): Mutation<void, void> {
+  return useEventMutation(async () => {
+    try {
+      await api.delete('/events/{event_id}', { params: createParams(eventId) });
+    } catch (error) {
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    }
+    deleteEditorDraft(eventId);
+  });
+}
+
+export function useDuplicateEventMutation(
+  eventId: string,
+): Mutation<EventDetail, Schemas['EventDuplication']> {
+  return useEventMutation((body) =>
+    api.post('/events/{event_id}/duplicate', { params: createParams(eventId), body }),
+  );
+}
+
+/** Publishing includes `event` itself when it is a draft. */
+export function useCreateSeriesMutation(
+  event: Schemas['EventSummary'],
+): Mutation<void, SeriesRequest> {
+  return useEventMutation(async ({ dates, shouldPublish }) => {
+    const params = createParams(event.id);
+    const { items } = await api.post('/events/{event_id}/series', { params, body: { dates } });
+    const eventIds = [event, ...items]
+      .filter(({ status }) => status === 'draft')
+      .map(({ id }) => id);
+    if (shouldPublish && eventIds.length > 0) {
+      await api.post('/events/publish', { body: { eventIds } });
+    }
+  });
+}
+
+export function useUploadCoverMutation(): Mutation<Schemas['UploadedCover'], PickedFile> {
+  return useMutation({
+    mutationFn: (file) => api.post('/event-covers', createUploadOptions(file)),
+  });
+}

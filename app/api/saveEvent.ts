@@ -1,0 +1,67 @@
+import { findChangedFields, mergeEventForms } from '@/lib/organize/formChanges';
+import type { EditorDraft } from '@/stores/editorDrafts';
+
+import { hasErrorCode } from './ApiError';
+import { api } from './client';
+import { createChangesBody, createEventBody, createEventForm } from './eventFormMapping';
+import type { Schemas } from './types';
+
+type EventDetail = Schemas['EventDetail'];
+
+export interface SaveRequest {
+  draft: EditorDraft;
+  timeZone: string;
+  isSessionRemovalConfirmed?: boolean;
+}
+
+export interface SaveResult {
+  /** The server's current event. */
+  event: EventDetail;
+  /** True when someone else saved first, so `event` lacks the draft's changes. */
+  hasConflict: boolean;
+}
+
+/** Moves the draft's changes on top of the server's `event`. */
+export function rebaseDraft(draft: EditorDraft, event: EventDetail, timeZone: string): EditorDraft {
+  const remoteForm = createEventForm(event, timeZone);
+  return {
+    ...draft,
+    base: { form: remoteForm, version: event.version },
+    form: draft.base ? mergeEventForms(draft.base.form, draft.form, remoteForm) : draft.form,
+  };
+}
+
+function hasChanges({ base, form }: EditorDraft): boolean {
+  return base === null || findChangedFields(base.form, form).length > 0;
+}
+
+async function createEvent(request: SaveRequest): Promise<SaveResult> {
+  const { draft, timeZone } = request;
+  const body = { ...createEventBody(draft.form, timeZone), id: draft.eventId };
+  const event = await api.post('/events', { body });
+  // A retry returns the event as the first attempt created it, without the input added since.
+  const rebasedDraft = rebaseDraft(draft, event, timeZone);
+  if (!hasChanges(rebasedDraft)) return { event, hasConflict: false };
+  return saveEvent({ ...request, draft: rebasedDraft });
+}
+
+/** Creates or updates the event. Repeating it after a lost response is safe. */
+export async function saveEvent(request: SaveRequest): Promise<SaveResult> {
+  const { draft, timeZone, isSessionRemovalConfirmed } = request;
+  if (draft.base === null) return createEvent(request);
+  const params = { path: { event_id: draft.eventId } };
+  const body = {
+    ...createChangesBody(draft.base.form, draft.form, timeZone),
+    version: draft.base.version,
+    confirmSessionRemoval: isSessionRemovalConfirmed,
+  };
+  try {
+    const event = await api.patch('/events/{event_id}', { params, body });
+    return { event, hasConflict: false };
+  } catch (error) {
+    if (!hasErrorCode(error, 'version_conflict')) throw error;
+    // The newer version may be this draft's own earlier save.
+    const event = await api.get('/events/{event_id}', { params });
+    return { event, hasConflict: hasChanges(rebaseDraft(draft, event, timeZone)) };
+  }
+}
