@@ -33,7 +33,11 @@ function createProject(platform) {
       '/node_modules/@react-native/babel-preset/',
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts', '<rootDir>/test/setup/modal.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/nativeModules.ts',
+      '<rootDir>/test/setup/modal.ts',
+      '<rootDir>/test/setup/statusBar.ts',
+    ],
   };
 }
 

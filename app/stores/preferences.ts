@@ -17,7 +17,7 @@ export const usePreferencesStore = create<PreferencesState>()(
   persist(
     (set) => ({
       themePreference: 'system',
-      setThemePreference: (themePreference) => set({ themePreference }),
+      setThemePreference: (themePreference) => void set({ themePreference }),
     }),
     { name: 'preferences', version: 1, storage: createJSONStorage(() => AsyncStorage) },
   ),

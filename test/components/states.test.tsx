@@ -77,6 +77,7 @@ test('a blocked permission opens the system settings', async () => {
 });
 
 test('a failed next page is fetched again only on request', async () => {
+  jest.useFakeTimers();
   const pagination = {
     hasNextPage: true,
     isFetching: false,

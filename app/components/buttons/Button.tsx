@@ -54,7 +54,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`max-w-full justify-center ${className}`}
     >
       <View

@@ -50,7 +50,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`items-center justify-center ${VARIANTS[variant].className} ${SIZE_CLASSES[size]} ${SHAPE_CLASSES[shape]} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       <Icon

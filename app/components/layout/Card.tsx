@@ -30,7 +30,7 @@ export function Card({
     'aria-label': accessibilityLabel,
   };
   return onPress ? (
-    <Touchable {...props} onPress={() => onPress()}>
+    <Touchable {...props} onPress={() => void onPress()}>
       {children}
     </Touchable>
   ) : (

@@ -78,7 +78,7 @@ export function ListRow({
           {...accessibilityProps}
           aria-label={accessibilityLabel}
           disabled={isDisabled}
-          onPress={() => onPress()}
+          onPress={() => void onPress()}
           className={className}
         >
           {content}
