@@ -1,0 +1,28 @@
+import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import type { ReactElement } from 'react';
+
+import { signOut } from '@/api/auth';
+import { useCurrentUser } from '@/api/currentUser';
+import { Button } from '@/components/buttons/Button';
+import { useConfirm } from '@/components/feedback/useConfirm';
+import { getSignOutWarning } from '@/lib/signOutWarning';
+
+export function SignOutButton(): ReactElement {
+  const { role } = useCurrentUser();
+  const confirm = useConfirm();
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Sign out?',
+      message: getSignOutWarning(role, 0),
+      confirmLabel: 'Sign out',
+      cancelLabel: 'Stay signed in',
+      isDestructive: true,
+    });
+    if (isConfirmed) await signOut();
+  }
+
+  return (
+    <Button label="Sign out" variant="secondary" icon={SignOutIcon} onPress={confirmSignOut} />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { isStaff, useCurrentUser, useCurrentUserQuery } from '@/api/currentUser';
+import { PageHeader } from '@/components/layout/PageHeader';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { AdminLinks, StaffLinks } from '@/components/profile/ManagementLinks';
+import { PersonalDataSection } from '@/components/profile/PersonalDataSection';
+import { ProfileHeader } from '@/components/profile/ProfileHeader';
+import { SignOutButton } from '@/components/profile/SignOutButton';
+import { ThemePicker } from '@/components/profile/ThemePicker';
+
+export function ProfileScreen(): ReactElement {
+  const user = useCurrentUser();
+  const { refetch } = useCurrentUserQuery();
+  return (
+    <Screen>
+      <PageHeader overline="Your account" title="Profile" />
+      <ScrollContent onRefresh={refetch}>
+        <ProfileHeader />
+        {isStaff(user) && <StaffLinks />}
+        {user.isAdmin && <AdminLinks />}
+        <ThemePicker />
+        <PersonalDataSection />
+        <SignOutButton />
+      </ScrollContent>
+    </Screen>
+  );
+}
