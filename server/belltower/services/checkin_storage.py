@@ -105,7 +105,7 @@ INSERT_SCANS_AND_UPDATE_REGISTRATIONS = (
 
 def lock_event_timings(event_ids: Collection[UUID]) -> dict[UUID, EventTiming]:
     rows = db_session.execute(LOCK_EVENTS, {"ids": list(event_ids)})
-    return {event_id: EventTiming(*timing) for event_id, *timing in rows}
+    return {row.id: EventTiming(row.status, row.start_at, row.end_at) for row in rows}
 
 
 def lock_attendance_states(registration_ids: Collection[UUID]) -> dict[UUID, AttendanceState]:

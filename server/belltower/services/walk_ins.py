@@ -22,6 +22,7 @@ from belltower.services.registrations import add_registration
 from belltower.services.search import build_search_condition
 from belltower.services.seats import lock_event
 from belltower.services.session_choices import load_sessions
+from belltower.services.user_locks import lock_user
 
 CANDIDATE_PAGE_SIZE = 20
 
@@ -51,8 +52,8 @@ def list_walk_in_candidates(event_id: UUID, query: WalkInCandidateQuery) -> Walk
 
 def add_walk_in(staff: User, event_id: UUID, user_id: UUID) -> Attendee:
     """Check the user in, with a new seat unless they hold one. A retry changes nothing."""
+    user = lock_user(user_id, shared=True)
     event = lock_event(event_id)
-    user = get_by_id(User, user_id)
     now = get_current_time()
     is_running = event.status in (EventStatus.PUBLISHED, EventStatus.COMPLETED)
     timing = EventTiming(event.status, event.start_at, event.end_at)
