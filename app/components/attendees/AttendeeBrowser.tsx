@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { AttendeeRoster } from '@/api/rosters';
+import {
+  searchAttendees,
+  type Attendee,
+  type RegistrationStatus,
+} from '@/components/checkin/attendance';
+import { AttendeeList } from '@/components/checkin/AttendeeList';
+import { NoAttendeesState } from '@/components/checkin/NoAttendeesState';
+import type { Attendance } from '@/components/checkin/useAttendance';
+import { useCheckinPhase } from '@/components/checkin/useCheckinPhase';
+import { SearchField } from '@/components/inputs/SearchField';
+
+import { ArrivalSummary } from './ArrivalSummary';
+import { AttendeeSheet } from './AttendeeSheet';
+import { ConflictNotice } from './ConflictNotice';
+import { MarkAllCompleteButton } from './MarkAllCompleteButton';
+import { StatusFilters } from './StatusFilters';
+import { useManualCheckin } from './useManualCheckin';
+import { WalkInSheet } from './WalkInSheet';
+
+interface AttendeeBrowserProps {
+  attendance: Attendance;
+  roster: AttendeeRoster;
+  statusFilter: RegistrationStatus | null;
+  onStatusFilterChange: (status: RegistrationStatus | null) => void;
+}
+
+export function AttendeeBrowser({
+  attendance,
+  roster: { event, conflicts },
+  statusFilter,
+  onStatusFilterChange,
+}: AttendeeBrowserProps): ReactElement {
+  const { attendees, counts, findAttendee, rosterQuery } = attendance;
+  const phase = useCheckinPhase(event);
+  const { checkIn, undoCheckin } = useManualCheckin(event.id);
+  const [searchQuery, setSearchQuery] = useState('');
+  const [openSheet, setOpenSheet] = useState<'attendee' | 'walkIn' | null>(null);
+  const [selectedId, setSelectedId] = useState('');
+
+  const onCheckIn = phase === 'open' || phase === 'closed' ? checkIn : undefined;
+  const attendeesWithStatus = statusFilter
+    ? attendees.filter(({ status }) => status === statusFilter)
+    : attendees;
+
+  function selectAttendee({ id }: Attendee): void {
+    setSelectedId(id);
+    setOpenSheet('attendee');
+  }
+
+  function clearFilters(): void {
+    setSearchQuery('');
+    onStatusFilterChange(null);
+  }
+
+  const header = (
+    <View className="gap-3 pb-2">
+      {/* Hidden during a search, so that the matches stay above the keyboard. */}
+      <View className={searchQuery === '' ? 'gap-3' : 'hidden'}>
+        <ArrivalSummary
+          event={event}
+          counts={counts}
+          phase={phase}
+          onAddWalkIn={() => setOpenSheet('walkIn')}
+        />
+        <ConflictNotice attendance={attendance} conflicts={conflicts} />
+        {event.certificateType === 'completion' && (
+          <MarkAllCompleteButton attendance={attendance} />
+        )}
+      </View>
+      {attendees.length > 0 && (
+        <View className="gap-2">
+          <SearchField label="Search attendees" value={searchQuery} onChangeText={setSearchQuery} />
+          <StatusFilters counts={counts} value={statusFilter} onChange={onStatusFilterChange} />
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <AttendeeList
+        attendees={searchAttendees(attendeesWithStatus, searchQuery)}
+        header={header}
+        emptyState={
+          <NoAttendeesState
+            isFiltered={attendees.length > 0}
+            action={
+              attendees.length > 0 ? { label: 'Show everyone', onPress: clearFilters } : undefined
+            }
+          />
+        }
+        onRefresh={rosterQuery.refetch}
+        onCheckIn={onCheckIn}
+        onPress={selectAttendee}
+      />
+      <AttendeeSheet
+        event={event}
+        attendee={findAttendee(selectedId)}
+        isOpen={openSheet === 'attendee'}
+        onClose={() => setOpenSheet(null)}
+        onCheckIn={onCheckIn}
+        onUndoCheckin={undoCheckin}
+      />
+      <WalkInSheet
+        eventId={event.id}
+        initialQuery=""
+        isOpen={openSheet === 'walkIn'}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}

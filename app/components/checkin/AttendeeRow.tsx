@@ -1,0 +1,80 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/buttons/Button';
+import { Avatar } from '@/components/layout/Avatar';
+import { ListRow } from '@/components/layout/ListRow';
+import { Text } from '@/components/text/Text';
+import { useIsLargeText } from '@/theme/fontScale';
+
+import { isExpected, type Attendee } from './attendance';
+import { AttendeeStatusPill, describeStatus } from './AttendeeStatusPill';
+import { describeIdentity, joinDetails } from './checkinText';
+
+interface AttendeeRowProps {
+  attendee: Attendee;
+  /** Adds a button to an attendee who has a seat and has not arrived. */
+  onCheckIn?: (attendee: Attendee) => void;
+  onPress?: (attendee: Attendee) => void;
+}
+
+export const AttendeeRow = memo(function AttendeeRow({
+  attendee,
+  onCheckIn,
+  onPress,
+}: AttendeeRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const identity = describeIdentity(attendee);
+  const note = joinDetails(
+    attendee.isMarkedComplete && 'Marked complete',
+    attendee.isSyncPending && 'Waiting to sync',
+  );
+  const button = onCheckIn && isExpected(attendee) && (
+    <Button
+      label="Check in"
+      accessibilityLabel={`Check in ${attendee.name}, ${identity}`}
+      variant="tinted"
+      size="small"
+      onPress={() => onCheckIn(attendee)}
+    />
+  );
+  return (
+    <>
+      <ListRow
+        title={attendee.name}
+        subtitle={
+          button && attendee.status === 'no_show' ? joinDetails('No-show', identity) : identity
+        }
+        accessibilityLabel={joinDetails(
+          attendee.name,
+          identity,
+          describeStatus(attendee.status),
+          note,
+        )}
+        leading={
+          !isLargeText && (
+            <Avatar
+              name={attendee.name}
+              tone={attendee.status === 'checked_in' ? 'success' : 'neutral'}
+            />
+          )
+        }
+        detail={!button && <AttendeeStatusPill status={attendee.status} />}
+        action={!isLargeText && button}
+        hasChevron={false}
+        onPress={onPress && (() => onPress(attendee))}
+      >
+        {note ? (
+          <Text
+            variant="caption"
+            weight="medium"
+            tone={attendee.isSyncPending ? 'warning' : 'primary'}
+          >
+            {note}
+          </Text>
+        ) : null}
+      </ListRow>
+      {isLargeText && button ? <View className="px-3 pb-3">{button}</View> : null}
+    </>
+  );
+});
