@@ -1,6 +1,10 @@
 """Creates and drops the databases of development, tests and benchmarks."""
 
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
@@ -40,6 +44,18 @@ def create_database(database_url: str) -> None:
             connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
     config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
     command.upgrade(config, "head")
+
+
+@contextmanager
+def use_temporary_database(name_prefix: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the cluster that DATABASE_URL names."""
+    cluster_url = os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+    database_url = replace_database_name(cluster_url, f"{name_prefix}_{uuid4().hex[:12]}")
+    create_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 def drop_database(database_url: str) -> None:

@@ -10,6 +10,7 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 
+import psutil
 import requests
 
 from belltower.settings import Settings
@@ -26,6 +27,12 @@ class LiveServer:
     @property
     def url(self) -> str:
         return f"http://127.0.0.1:{self.port}"
+
+    def list_workers(self) -> list[psutil.Process]:
+        return psutil.Process(self.process.pid).children()
+
+    def measure_worker_memory_bytes(self) -> list[int]:
+        return [worker.memory_info().rss for worker in self.list_workers()]
 
     def kill_processes(self) -> None:
         with suppress(ProcessLookupError):

@@ -1,4 +1,3 @@
-import os
 from contextlib import ExitStack
 from uuid import uuid4
 
@@ -11,10 +10,7 @@ from belltower.models import load_metadata
 from belltower.realtime.push_sender import SocketPushSender
 from belltower.settings import Settings
 from dev.databases import (
-    DEFAULT_DATABASE_URL,
-    create_database,
-    drop_database,
-    replace_database_name,
+    use_temporary_database,
 )
 from dev.processes import run_server
 from dev.push_sender import FakePushSender
@@ -24,13 +20,12 @@ from tests.support.store import Store
 
 @pytest.fixture(scope="session")
 def settings():
-    cluster_url = os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
-    database_url = replace_database_name(cluster_url, f"belltower_test_{uuid4().hex[:12]}")
-    create_database(database_url)
-    yield Settings(
-        database_url=database_url, secret_key=uuid4().hex, public_url="https://api.school.example"
-    )
-    drop_database(database_url)
+    with use_temporary_database("belltower_test") as database_url:
+        yield Settings(
+            database_url=database_url,
+            secret_key=uuid4().hex,
+            public_url="https://api.school.example",
+        )
 
 
 @pytest.fixture(scope="session")

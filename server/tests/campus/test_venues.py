@@ -1,5 +1,3 @@
-import pytest
-
 GREAT_HALL = {
     "name": "Great Hall",
     "building": "Main Building",
