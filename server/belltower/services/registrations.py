@@ -21,9 +21,11 @@ from belltower.services.session_choices import (
     resolve_session_choice,
 )
 from belltower.services.tickets import sign_ticket
+from belltower.services.user_locks import lock_acting_user
 
 
 def register_user(user: User, event_id: UUID, session_ids: Collection[UUID]) -> RegistrationSummary:
+    lock_acting_user(user)
     event = require_visible_event(user, lock_event(event_id))
     require_no_active_registration(user, event)
     _require_open_registration(event)
