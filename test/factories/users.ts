@@ -19,6 +19,7 @@ export function buildUser(overrides: Partial<CurrentUser> = {}): CurrentUser {
     role: 'student',
     isAdmin: false,
     mutedNotificationKinds: [],
+    deletionDueAt: null,
     deletionRequestedAt: null,
     school: buildSchool(),
     ...overrides,
