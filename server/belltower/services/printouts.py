@@ -47,7 +47,9 @@ def export_attendee_list(staff: User, event_id: UUID) -> tuple[str, bytes]:
         for registration in _load_seat_holders(event)
     ]
     action = AuditAction.ATTENDEES_EXPORTED
-    return f"{event.title} attendees", _export_pdf(staff, event, action, render_attendee_list_pdf, rows)
+    return f"{event.title} attendees", _export_pdf(
+        staff, event, action, render_attendee_list_pdf, rows
+    )
 
 
 def export_tickets(staff: User, event_id: UUID) -> tuple[str, bytes]:

@@ -546,6 +546,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "push_token",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_session.id"],
+            name=op.f("fk_push_token_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["school_id"], ["school.id"], name=op.f("fk_push_token_school_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id", "school_id"],
+            ["user_account.id", "user_account.school_id"],
+            name=op.f("fk_push_token_user_id_school_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_token")),
+        sa.UniqueConstraint("auth_session_id", name=op.f("uq_push_token_auth_session_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_token_token")),
+    )
+    op.create_index(op.f("ix_push_token_user_id"), "push_token", ["user_id"], unique=False)
+    op.create_table(
         "registration",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -741,6 +765,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_registration_user_id_queue_number"), table_name="registration")
     op.drop_index(op.f("ix_registration_event_id_status_queue_number"), table_name="registration")
     op.drop_table("registration")
+    op.drop_index(op.f("ix_push_token_user_id"), table_name="push_token")
+    op.drop_table("push_token")
     op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
     op.drop_index(op.f("ix_notification_event_id"), table_name="notification")
     op.drop_table("notification")

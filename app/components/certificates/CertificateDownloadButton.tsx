@@ -1,0 +1,58 @@
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { hasFeature, useCurrentUser } from '@/api/currentUser';
+import { getErrorMessage } from '@/api/errorMessages';
+import { useShareFileMutation } from '@/api/files';
+import { Button, type ButtonProps } from '@/components/buttons/Button';
+import { Notice } from '@/components/feedback/Notice';
+
+interface CertificateDownloadButtonProps extends Pick<
+  ButtonProps,
+  'size' | 'variant' | 'className'
+> {
+  certificateId: string;
+  /** Names the file, and tells screen readers which certificate this is. */
+  eventTitle?: string;
+}
+
+export function CertificateDownloadButton({
+  certificateId,
+  eventTitle,
+  size = 'small',
+  variant = 'primary',
+  className = '',
+}: CertificateDownloadButtonProps): ReactElement | null {
+  const user = useCurrentUser();
+  const download = useShareFileMutation();
+  if (!hasFeature(user, 'certificates')) return null;
+
+  const path = `/certificates/${certificateId}/file`;
+  // A list recycles this component for other rows, together with the mutation's state.
+  const status = download.variables?.path === path ? download.status : 'idle';
+  const hasFailed = status === 'error';
+  const label = hasFailed ? 'Try again' : 'Download certificate';
+  const fileName = `${eventTitle ?? user.school.name} certificate.pdf`;
+  return (
+    <View className={`max-w-full gap-1 ${hasFailed ? 'w-full' : ''} ${className}`}>
+      {hasFailed && (
+        <Notice
+          tone="danger"
+          title="Couldn’t download the certificate"
+          message={getErrorMessage(download.error)}
+        />
+      )}
+      <Button
+        label={label}
+        accessibilityLabel={eventTitle ? `${label}: ${eventTitle}` : label}
+        icon={hasFailed ? ArrowClockwiseIcon : DownloadSimpleIcon}
+        size={size}
+        variant={variant}
+        isLoading={status === 'pending'}
+        onPress={() => download.mutate({ path, fileName, mimeType: 'application/pdf' })}
+      />
+    </View>
+  );
+}

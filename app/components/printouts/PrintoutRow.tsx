@@ -1,0 +1,44 @@
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '@/api/errorMessages';
+import { useSharePrintoutMutation, type Printout } from '@/api/printouts';
+import { Notice } from '@/components/feedback/Notice';
+import { Spinner } from '@/components/feedback/Spinner';
+import { Icon } from '@/components/icons/Icon';
+import { ListRow, type ListRowProps } from '@/components/layout/ListRow';
+
+interface PrintoutRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'isDisabled'
+> {
+  printout: Printout;
+}
+
+export function PrintoutRow({ printout, isDisabled, ...rowProps }: PrintoutRowProps): ReactElement {
+  const { mutate: sharePrintout, error, isPending } = useSharePrintoutMutation();
+  return (
+    <>
+      <ListRow
+        {...rowProps}
+        isDisabled={isDisabled || isPending}
+        trailing={
+          isPending ? (
+            <Spinner label="Preparing the PDF" />
+          ) : (
+            <Icon icon={ExportIcon} tone="tertiary" />
+          )
+        }
+        onPress={() => sharePrintout(printout)}
+      />
+      {error && (
+        <Notice
+          tone="danger"
+          className="mx-3 mb-3"
+          message={getErrorMessage(error)}
+          action={{ label: 'Try again', onPress: () => sharePrintout(printout) }}
+        />
+      )}
+    </>
+  );
+}
