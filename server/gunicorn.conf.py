@@ -2,8 +2,10 @@
 # serialize every query.
 import os
 import resource
+from typing import Any
 
 MAX_CONNECTIONS_PER_WORKER = 10_000
+SHUTDOWN_POLL_INTERVAL_SECONDS = 0.25
 
 wsgi_app = "belltower.production:create_production_app()"
 worker_class = "gevent"
@@ -18,3 +20,17 @@ def on_starting(_server: object) -> None:
     soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
     required_limit = min(2 * MAX_CONNECTIONS_PER_WORKER, hard_limit)
     resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, required_limit), hard_limit))
+
+
+def post_worker_init(worker: Any) -> None:
+    """Close WebSockets with 1001 on SIGTERM. gunicorn would wait, then cut them off."""
+    import gevent
+
+    from belltower.realtime.hub import hub
+
+    def close_sockets_on_shutdown() -> None:
+        while worker.alive:
+            gevent.sleep(SHUTDOWN_POLL_INTERVAL_SECONDS)
+        hub.shut_down()
+
+    gevent.spawn(close_sockets_on_shutdown)

@@ -1,6 +1,9 @@
-from sqlalchemy import UniqueConstraint
+from datetime import datetime
+
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from belltower.clock import get_current_time
 from belltower.models.base import Base, SchoolOwned, build_school_foreign_key
 
 
@@ -11,6 +14,9 @@ class Channel(SchoolOwned, Base):
     __table_args__ = (
         UniqueConstraint("id", "school_id"),
         build_school_foreign_key("id", "event", ondelete="CASCADE"),
+        Index(None, "school_id", "last_activity_at", "id"),
     )
 
+    # Changes only under the row lock that `services.channel_log.lock_channel` takes.
     last_sequence: Mapped[int] = mapped_column(default=0)
+    last_activity_at: Mapped[datetime] = mapped_column(default=get_current_time)
