@@ -7,9 +7,11 @@ from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
+from pydantic.json_schema import models_json_schema
 
 from belltower.app import build_api
 from belltower.schemas.base import ErrorResponse
+from belltower.schemas.socket_frames import ClientFrame, ServerFrame
 from belltower.web.access import Access
 
 JsonObject = dict[str, Any]
@@ -31,8 +33,17 @@ def build_openapi_document() -> JsonObject:
     )
     document = _flatten_schema_names(app.spec)
     document["components"]["schemas"]["ErrorResponse"] = ErrorResponse.model_json_schema()
+    _describe_socket_frames(document)
     _describe_operations(app, document)
     return document
+
+
+def _describe_socket_frames(document: JsonObject) -> None:
+    _, frame_schemas = models_json_schema(
+        [(ClientFrame, "validation"), (ServerFrame, "serialization")],
+        ref_template="#/components/schemas/{model}",
+    )
+    document["components"]["schemas"].update(frame_schemas["$defs"])
 
 
 def _flatten_schema_names(document: object) -> JsonObject:

@@ -12,6 +12,7 @@ from wsproto.utilities import LocalProtocolError
 
 from belltower.clock import get_current_time
 from belltower.models.enums import Role
+from belltower.realtime.guarded_socket import GuardedSocket
 
 MAX_QUEUED_FRAME_COUNT = 1000
 MAX_UNHANDLED_FRAME_COUNT = 200
@@ -39,9 +40,10 @@ class SocketIdentity:
 class Connection:
     """One device's WebSocket. Its writer greenlet drains a bounded queue, so no sender blocks."""
 
-    def __init__(self, websocket: Server, identity: SocketIdentity) -> None:
+    def __init__(self, websocket: Server, tcp_socket: GuardedSocket, identity: SocketIdentity) -> None:
         self.identity = identity
         self._websocket = websocket
+        self._tcp_socket = tcp_socket
         self._send_queue: Queue[str | CloseCode] = Queue()
         self._is_closing = False
         self._writer = gevent.spawn(self._write_frames)
@@ -51,7 +53,7 @@ class Connection:
             return
         if self._send_queue.qsize() >= MAX_QUEUED_FRAME_COUNT:
             self._is_closing = True
-            self._websocket.sock.shutdown()
+            self._tcp_socket.shutdown()
             return
         self._send_queue.put_nowait(serialized_frame)
 
@@ -62,7 +64,7 @@ class Connection:
 
     def wait_until_closed(self) -> None:
         self._writer.join(CLOSE_TIMEOUT_SECONDS)
-        self._websocket.sock.shutdown()
+        self._tcp_socket.shutdown()
         self._websocket.thread.join(CLOSE_TIMEOUT_SECONDS)
 
     def receive_frames(self) -> Iterator[str | bytes]:
@@ -83,4 +85,4 @@ class Connection:
                 self._websocket.send(item)
             self._websocket.close(item)
         self._is_closing = True
-        self._websocket.sock.shutdown()
+        self._tcp_socket.shutdown()

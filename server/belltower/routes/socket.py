@@ -55,7 +55,7 @@ def prepare_handshake() -> None:
 @Sock().route("/socket", bp=blueprint)  # type: ignore[untyped-decorator]
 @require_access(Access.PUBLIC)  # `prepare_handshake` has authenticated the request.
 def serve_socket(websocket: Server) -> None:
-    connection = Connection(websocket, g.socket_identity)
+    connection = Connection(websocket, request.environ["gunicorn.socket"], g.socket_identity)
     hub.add_connection(connection)
     try:
         for frame_text in connection.receive_frames():
