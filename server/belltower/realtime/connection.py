@@ -40,7 +40,9 @@ class SocketIdentity:
 class Connection:
     """One device's WebSocket. Its writer greenlet drains a bounded queue, so no sender blocks."""
 
-    def __init__(self, websocket: Server, tcp_socket: GuardedSocket, identity: SocketIdentity) -> None:
+    def __init__(
+        self, websocket: Server, tcp_socket: GuardedSocket, identity: SocketIdentity
+    ) -> None:
         self.identity = identity
         self._websocket = websocket
         self._tcp_socket = tcp_socket

@@ -6,15 +6,15 @@ from belltower.database import db_session
 from belltower.models.channel_member import ChannelMember
 from belltower.models.chat_message import ChatMessage, MessageState
 from belltower.models.message_report import MessageReport
-from belltower.models.user import User
 from belltower.services.announcements import delete_announcement_notifications
 from belltower.services.channel_log import lock_channel, take_next_sequence
 
 
 def remove_user_messages(user_id: UUID) -> None:
-    """Remove a user's messages, reports, mutes and read marks, and inbox rows that quote them."""
-    # A post shares this lock, so none is in progress from here on.
-    db_session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    """Remove a user's messages, reports, mutes and read marks, and inbox rows that quote them.
+
+    The caller holds the user's row lock, so no post of theirs is in progress.
+    """
     is_by_user = ChatMessage.author_id == user_id
     channel_ids = db_session.scalars(select(ChatMessage.channel_id).where(is_by_user).distinct())
     channels = {channel_id: lock_channel(channel_id) for channel_id in sorted(channel_ids)}

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from belltower.clock import get_current_time
 from belltower.database import db_session
-from belltower.errors import ConflictError, ForbiddenError, UnauthorizedError
+from belltower.errors import ConflictError, ForbiddenError
 from belltower.models.chat_message import ChatMessage, MessageState
 from belltower.models.enums import Feature
 from belltower.models.event import Event
@@ -23,6 +23,7 @@ from belltower.services.chat_access import (
 from belltower.services.event_visibility import get_visible_event
 from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 from belltower.services.schools import require_feature
+from belltower.services.user_locks import lock_acting_user
 
 POST_RATE_LIMIT = RateLimit("chat-post", 30, timedelta(minutes=1))
 
@@ -41,7 +42,7 @@ def post_message(
 ) -> PostResult:
     """Store a message, or return the one that the author has already sent with this client ID."""
     event = get_visible_event(author, channel_id)
-    _lock_active_author(author)
+    lock_acting_user(author)
     channel = lock_channel(channel_id)
     if client_message_id is not None and (
         duplicate := db_session.scalar(
@@ -91,10 +92,3 @@ def _authorize_post(user: User, event: Event, is_announcement: bool) -> None:
         raise ForbiddenError("forbidden", f"isAnnouncement needs role=staff; role={user.role}")
     if reason := find_read_only_reason(user, event):
         raise ConflictError(reason.value, f"channel_id={event.id} is read-only: {reason}")
-
-
-def _lock_active_author(author: User) -> None:
-    """Wait for a concurrent data deletion, which would otherwise miss the new message."""
-    statement = select(User.is_active).where(User.id == author.id).with_for_update(read=True)
-    if not db_session.scalar(statement):
-        raise UnauthorizedError(f"user_id={author.id} is deactivated")

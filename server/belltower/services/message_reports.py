@@ -22,12 +22,14 @@ from belltower.services.chat_access import describe_message, get_readable_messag
 from belltower.services.notifications import notify_users
 from belltower.services.pagination import fetch_page
 from belltower.services.rate_limits import RateLimit, enforce_rate_limit
+from belltower.services.user_locks import lock_acting_user
 
 REPORT_RATE_LIMIT = RateLimit("message-report", 30, timedelta(hours=1))
 
 
 def report_message(reporter: User, message_id: UUID, reason: ReportReason) -> None:
     """A repeated report of the same message by the same user changes nothing."""
+    lock_acting_user(reporter)
     message, event = get_readable_message(reporter, message_id)
     if message.author_id == reporter.id:
         raise ConflictError("own_message", f"message_id={message_id} is the reporter's own")

@@ -63,7 +63,9 @@ def test_students_announcement_is_refused(connect_socket, registered_client, eve
     assert (frame["error"], store.count_rows(ChatMessage)) == ("forbidden", 0)
 
 
-def test_message_after_refused_join_has_no_channel(connect_socket, registered_client, event, factory):
+def test_message_after_refused_join_has_no_channel(
+    connect_socket, registered_client, event, factory
+):
     socket = connect_socket(registered_client, event)
     socket.join_channel(factory.create_event(status="draft"))
 
