@@ -13,6 +13,8 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 worker_connections = MAX_CONNECTIONS_PER_WORKER
 keepalive = 75
 graceful_timeout = 10
+# Every server of one system user would claim the same control socket path.
+control_socket_disable = True
 
 
 def on_starting(_server: object) -> None:

@@ -45,7 +45,12 @@ export function ReportCard({ report }: { report: MessageReport }): ReactElement 
       </Text>
       <ButtonRow>
         {isVisible && (
-          <Button {...buttonProps} label="Hide" variant="danger" onPress={() => hideMessage(message)} />
+          <Button
+            {...buttonProps}
+            label="Hide"
+            variant="danger"
+            onPress={() => hideMessage(message)}
+          />
         )}
         {authorId && authorName && !message.isAuthorStaff && !isAuthorMuted && (
           <Button

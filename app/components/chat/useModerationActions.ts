@@ -53,6 +53,7 @@ export function useModerationActions(): ModerationActions {
           title: 'Dismiss this report?',
           message: 'The message stays as it is, and every report about it is closed.',
           confirmLabel: 'Dismiss report',
+ cancelLabel: 'Keep it open',
         },
       }),
     hideMessage: (message) =>
@@ -63,6 +64,7 @@ export function useModerationActions(): ModerationActions {
           title: 'Hide this message?',
           message: 'It disappears for everyone except admins. You can’t undo this.',
           confirmLabel: 'Hide message',
+ cancelLabel: 'Keep it visible',
           isDestructive: true,
         },
       }),
@@ -74,6 +76,7 @@ export function useModerationActions(): ModerationActions {
           title: 'Announce this message?',
           message: 'It is pinned, and everyone who registered is notified.',
           confirmLabel: 'Pin and notify',
+ cancelLabel: 'Not now',
         },
       }),
     muteUser: (channelId, user) =>
@@ -84,6 +87,7 @@ export function useModerationActions(): ModerationActions {
           title: `Mute ${user.name}?`,
           message: 'They can still read this chat, but can’t post until staff unmute them.',
           confirmLabel: 'Mute in this chat',
+ cancelLabel: 'Don’t mute',
           isDestructive: true,
         },
       }),

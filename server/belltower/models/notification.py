@@ -14,6 +14,7 @@ class Notification(SchoolOwned, Base):
     __table_args__ = (
         build_school_foreign_key("user_id", "user_account"),
         build_school_foreign_key("event_id", "event"),
+        build_school_foreign_key("chat_message_id", "chat_message", ondelete="CASCADE"),
         Index(None, "user_id", "created_at", "id"),
     )
 
@@ -22,5 +23,7 @@ class Notification(SchoolOwned, Base):
     title: Mapped[str]
     body: Mapped[str]
     event_id: Mapped[UUID | None] = mapped_column(index=True)
+    # The announcement that `body` quotes. Hiding or removing it deletes this row.
+    chat_message_id: Mapped[UUID | None] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     read_at: Mapped[datetime | None]

@@ -11,6 +11,7 @@ from belltower.models.notification import Notification
 from belltower.models.registration import Registration, RegistrationStatus
 from belltower.models.user import User
 from belltower.push import get_push_sender
+from belltower.realtime.broadcasts import broadcast_ids_on_commit
 
 
 def notify_users(
@@ -19,6 +20,7 @@ def notify_users(
     title: str,
     body: str,
     event_id: UUID | None = None,
+    chat_message_id: UUID | None = None,
 ) -> None:
     """Write an inbox row for each active user, and push after commit unless `kind` is muted."""
     if not user_ids:
@@ -36,13 +38,26 @@ def notify_users(
         literal(title),
         literal(body),
         literal(event_id, Uuid),
+        literal(chat_message_id, Uuid),
     ).where(is_recipient)
-    column_names = ["id", "school_id", "user_id", "kind", "title", "body", "event_id"]
+    column_names = [
+        "id",
+        "school_id",
+        "user_id",
+        "kind",
+        "title",
+        "body",
+        "event_id",
+        "chat_message_id",
+    ]
     db_session.execute(insert(Notification).from_select(column_names, inbox_rows))
-    push_recipient_ids = db_session.scalars(
-        select(User.id).where(is_recipient, ~User.muted_notification_kinds.contains([kind]))
+    recipients = db_session.execute(
+        select(User.id, User.muted_notification_kinds.contains([kind])).where(is_recipient)
     ).all()
+    push_recipient_ids = [user_id for user_id, is_muted in recipients if not is_muted]
     run_after_commit(partial(_send_pushes, push_recipient_ids, title, body))
+    # A muted kind shows no notification, but the user's open screens still have to follow it.
+    broadcast_ids_on_commit("refresh", [user_id for user_id, is_muted in recipients if is_muted])
 
 
 def list_registrant_ids(event_id: UUID) -> Sequence[UUID]:

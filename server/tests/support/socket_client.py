@@ -2,7 +2,8 @@ import json
 
 import websocket
 
-RECEIVE_TIMEOUT_SECONDS = 30
+# Below the server's ping interval, since each ping would restart the timeout.
+RECEIVE_TIMEOUT_SECONDS = 20
 
 
 class SocketClient:
