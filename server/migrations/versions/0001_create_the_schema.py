@@ -451,6 +451,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
         sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["id", "school_id"],
             ["event.id", "event.school_id"],
@@ -460,6 +461,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["school_id"], ["school.id"], name=op.f("fk_channel_school_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_channel")),
         sa.UniqueConstraint("id", "school_id", name=op.f("uq_channel_id_school_id")),
+    )
+    op.create_index(
+        op.f("ix_channel_school_id_last_activity_at_id"),
+        "channel",
+        ["school_id", "last_activity_at", "id"],
+        unique=False,
     )
     op.create_table(
         "event_session",
@@ -497,54 +504,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_event_session_event_id"), "event_session", ["event_id"], unique=False)
     op.create_index(op.f("ix_event_session_venue_id"), "event_session", ["venue_id"], unique=False)
-    op.create_table(
-        "notification",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("school_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "promotion",
-                "announcement",
-                "event_change",
-                "cancellation",
-                "certificate",
-                "message_report",
-                "deletion_request",
-                name="notificationkind",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column("event_id", sa.Uuid(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["event_id", "school_id"],
-            ["event.id", "event.school_id"],
-            name=op.f("fk_notification_event_id_school_id"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["school_id"], ["school.id"], name=op.f("fk_notification_school_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id", "school_id"],
-            ["user_account.id", "user_account.school_id"],
-            name=op.f("fk_notification_user_id_school_id"),
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
-    )
-    op.create_index(op.f("ix_notification_event_id"), "notification", ["event_id"], unique=False)
-    op.create_index(
-        op.f("ix_notification_user_id_created_at_id"),
-        "notification",
-        ["user_id", "created_at", "id"],
-        unique=False,
-    )
     op.create_table(
         "push_token",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -664,15 +623,53 @@ def upgrade() -> None:
         sa.UniqueConstraint("verify_code", name=op.f("uq_certificate_verify_code")),
     )
     op.create_table(
+        "channel_member",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("has_posted", sa.Boolean(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id", "school_id"],
+            ["channel.id", "channel.school_id"],
+            name=op.f("fk_channel_member_channel_id_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["school.id"], name=op.f("fk_channel_member_school_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "school_id"],
+            ["user_account.id", "user_account.school_id"],
+            name=op.f("fk_channel_member_user_id_school_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channel_member")),
+        sa.UniqueConstraint(
+            "channel_id", "user_id", name=op.f("uq_channel_member_channel_id_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_channel_member_user_id"), "channel_member", ["user_id"], unique=False)
+    op.create_table(
         "chat_message",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
         sa.Column("channel_id", sa.Uuid(), nullable=False),
-        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("client_message_id", sa.Text(), nullable=True),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_announcement", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "visible", "hidden", "removed", name="messagestate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
         sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("posted_sequence", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["author_id", "school_id"],
             ["user_account.id", "user_account.school_id"],
@@ -689,11 +686,25 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_message")),
         sa.UniqueConstraint(
+            "author_id",
+            "client_message_id",
+            name=op.f("uq_chat_message_author_id_client_message_id"),
+        ),
+        sa.UniqueConstraint(
+            "channel_id", "posted_sequence", name=op.f("uq_chat_message_channel_id_posted_sequence")
+        ),
+        sa.UniqueConstraint(
             "channel_id", "sequence", name=op.f("uq_chat_message_channel_id_sequence")
         ),
         sa.UniqueConstraint("id", "school_id", name=op.f("uq_chat_message_id_school_id")),
     )
-    op.create_index(op.f("ix_chat_message_author_id"), "chat_message", ["author_id"], unique=False)
+    op.create_index(
+        "ix_chat_message_announcement",
+        "chat_message",
+        ["channel_id", "posted_sequence"],
+        unique=False,
+        postgresql_where=sa.text("is_announcement"),
+    )
     op.create_table(
         "checkin_scan",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -744,9 +755,130 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_checkin_scan_registration_id"), "checkin_scan", ["registration_id"], unique=False
     )
+    op.create_table(
+        "message_report",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "bullying",
+                "inappropriate",
+                "safety",
+                "spam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_about_staff", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["message_id", "school_id"],
+            ["chat_message.id", "chat_message.school_id"],
+            name=op.f("fk_message_report_message_id_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id", "school_id"],
+            ["user_account.id", "user_account.school_id"],
+            name=op.f("fk_message_report_reporter_id_school_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["school.id"], name=op.f("fk_message_report_school_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_report")),
+        sa.UniqueConstraint(
+            "message_id", "reporter_id", name=op.f("uq_message_report_message_id_reporter_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_message_report_reporter_id"), "message_report", ["reporter_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_message_report_school_id_created_at_id"),
+        "message_report",
+        ["school_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
+        "notification",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "promotion",
+                "announcement",
+                "event_change",
+                "cancellation",
+                "certificate",
+                "message_report",
+                "deletion_request",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("chat_message_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["chat_message_id", "school_id"],
+            ["chat_message.id", "chat_message.school_id"],
+            name=op.f("fk_notification_chat_message_id_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id", "school_id"],
+            ["event.id", "event.school_id"],
+            name=op.f("fk_notification_event_id_school_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["school.id"], name=op.f("fk_notification_school_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "school_id"],
+            ["user_account.id", "user_account.school_id"],
+            name=op.f("fk_notification_user_id_school_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
+    )
+    op.create_index(
+        op.f("ix_notification_chat_message_id"), "notification", ["chat_message_id"], unique=False
+    )
+    op.create_index(op.f("ix_notification_event_id"), "notification", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_notification_user_id_created_at_id"),
+        "notification",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
+    op.drop_index(op.f("ix_notification_event_id"), table_name="notification")
+    op.drop_index(op.f("ix_notification_chat_message_id"), table_name="notification")
+    op.drop_table("notification")
+    op.drop_index(
+        op.f("ix_message_report_school_id_created_at_id"),
+        table_name="message_report",
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_message_report_reporter_id"), table_name="message_report")
+    op.drop_table("message_report")
     op.drop_index(op.f("ix_checkin_scan_registration_id"), table_name="checkin_scan")
     op.drop_index(
         "ix_checkin_scan_conflict",
@@ -754,8 +886,14 @@ def downgrade() -> None:
         postgresql_where=sa.text("is_open_conflict"),
     )
     op.drop_table("checkin_scan")
-    op.drop_index(op.f("ix_chat_message_author_id"), table_name="chat_message")
+    op.drop_index(
+        "ix_chat_message_announcement",
+        table_name="chat_message",
+        postgresql_where=sa.text("is_announcement"),
+    )
     op.drop_table("chat_message")
+    op.drop_index(op.f("ix_channel_member_user_id"), table_name="channel_member")
+    op.drop_table("channel_member")
     op.drop_table("certificate")
     op.drop_index(
         "uq_registration_active",
@@ -767,12 +905,10 @@ def downgrade() -> None:
     op.drop_table("registration")
     op.drop_index(op.f("ix_push_token_user_id"), table_name="push_token")
     op.drop_table("push_token")
-    op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
-    op.drop_index(op.f("ix_notification_event_id"), table_name="notification")
-    op.drop_table("notification")
     op.drop_index(op.f("ix_event_session_venue_id"), table_name="event_session")
     op.drop_index(op.f("ix_event_session_event_id"), table_name="event_session")
     op.drop_table("event_session")
+    op.drop_index(op.f("ix_channel_school_id_last_activity_at_id"), table_name="channel")
     op.drop_table("channel")
     op.drop_index(op.f("ix_audit_entry_school_id_created_at_id"), table_name="audit_entry")
     op.drop_table("audit_entry")
