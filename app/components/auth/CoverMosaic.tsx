@@ -8,10 +8,10 @@ import { CATEGORY_COLORS } from '@/theme/categoryColors';
 import { useTheme } from '@/theme/ThemeProvider';
 
 const COLUMN_COUNT = 7;
-const ROW_COUNT = 6;
+const ROW_COUNT = 7;
 // Only the first colours are vivid. The steps keep equal colours and icons apart.
-const COLOR_COUNT = 7;
-const COLOR_STEP_PER_COLUMN = 3;
+const COLOR_COUNT = 6;
+const COLOR_STEP_PER_COLUMN = 2;
 const ICON_STEP_PER_COLUMN = 5;
 
 function createIndexes(count: number): number[] {

@@ -32,12 +32,8 @@ export function DeletionRequestCard({
       <View accessible className="flex-row gap-3">
         {!isLargeText && <Avatar name={request.name} />}
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
-            <Text variant="cardTitle" className="max-w-full">
-              {request.name}
-            </Text>
-            <StatusPill {...getDeadlineStatus(request)} />
-          </View>
+          <StatusPill {...getDeadlineStatus(request)} />
+          <Text variant="cardTitle">{request.name}</Text>
           {request.email ? (
             <Text variant="supporting" tone="secondary">
               {request.email}
