@@ -22,6 +22,7 @@ async function signInWithSchool(signInBrowser: SignInBrowser, schoolId: string):
   }
   const token = await api.post('/auth/token', {
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+    bodySerializer: (fields) => new URLSearchParams(fields).toString(),
     body: {
       grant_type: 'authorization_code',
       client_id: 'belltower',

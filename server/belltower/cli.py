@@ -9,6 +9,7 @@ from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from belltower.database import begin_transaction
 from belltower.errors import ApiError
+from belltower.jobs import run_worker
 from belltower.models.enums import Role
 from belltower.production import create_production_app
 from belltower.services import school_setup
@@ -88,3 +89,9 @@ def replace_client_secret(name: str, client_secret: str) -> None:
     with _begin_command_transaction():
         school_setup.replace_client_secret(name, client_secret)
     click.echo(f"Replaced the client secret of {name}.")
+
+
+@main.command("run-worker")
+def start_worker() -> None:
+    """Run the periodic jobs until SIGINT or SIGTERM."""
+    run_worker(create_production_app())

@@ -1,7 +1,6 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import CheckConstraint, Index, Text, UniqueConstraint, text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belltower.models.base import Base, SchoolOwned, build_enum_array_type
@@ -37,7 +36,6 @@ class User(SchoolOwned, Base):
     is_admin: Mapped[bool] = mapped_column(default=False)
     is_active: Mapped[bool] = mapped_column(default=True)
     sso_subject: Mapped[str | None]
-    push_tokens: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     muted_notification_kinds: Mapped[list[NotificationKind]] = mapped_column(
         build_enum_array_type(NotificationKind), default=list
     )

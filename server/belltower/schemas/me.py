@@ -22,3 +22,24 @@ class CurrentUser(ResponseModel):
 
 class CurrentUserUpdate(RequestModel):
     muted_notification_kinds: list[NotificationKind] = Field(max_length=len(NotificationKind))
+
+
+ExportedRows = list[dict[str, object]]
+
+
+class PersonalDataExport(ResponseModel):
+    """A file for the user to read. It names no other user."""
+
+    exported_at: datetime
+    account: dict[str, object]
+    devices: ExportedRows
+    registrations: ExportedRows
+    certificates: ExportedRows
+    ticket_scans: ExportedRows
+    scans_made: ExportedRows
+    events_created: ExportedRows
+    chat_messages: ExportedRows
+    chat_channels: ExportedRows
+    reports_made: ExportedRows
+    notifications: ExportedRows
+    audit_entries: ExportedRows

@@ -11,6 +11,7 @@ from belltower.models.notification import Notification
 from belltower.models.registration import Registration
 from belltower.models.user import User
 from belltower.services.auth_sessions import revoke_user_sessions
+from belltower.services.chat_erasure import remove_user_messages
 from belltower.services.seats import release_future_registrations
 from belltower.services.sign_in_codes import revoke_sign_in_codes
 
@@ -21,6 +22,7 @@ DELETED_HOST_NAME = "Former staff member"
 def erase_user(user: User) -> None:
     """Erase a user from `lock_user`. Registrations keep the anonymous row, so counts stay."""
     release_future_registrations(user.id)
+    remove_user_messages(user.id)
     if user.is_staff:
         _anonymize_hosted_sessions(user)
     _anonymize_account(user)
@@ -47,6 +49,5 @@ def _anonymize_account(user: User) -> None:
     user.name = DELETED_USER_NAME
     user.email = user.sso_subject = None
     user.is_active = user.is_admin = False
-    user.push_tokens = []
     user.muted_notification_kinds = []
     user.deleted_at = get_current_time()

@@ -5,6 +5,7 @@ import pytest
 from werkzeug.serving import make_server
 
 from dev.identity_provider import create_identity_provider_app
+from tests.support.personal_data import create_user_history
 from tests.support.sign_in import SignInFlow
 
 
@@ -28,3 +29,8 @@ def unreachable_url():
 def flow(app, factory, store, provider_url):
     store.update(factory.school, oidc_issuer=provider_url)
     return SignInFlow(app, factory.school, provider_url)
+
+
+@pytest.fixture
+def history(factory, staff_client, time_machine):
+    return create_user_history(factory, staff_client, time_machine)

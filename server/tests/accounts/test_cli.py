@@ -109,3 +109,12 @@ def test_replacing_the_secret_of_an_unknown_school_is_refused(run_command):
     result = run_command("replace-client-secret", "--name", "Nowhere", "--client-secret", "secret")
 
     assert (result.exit_code, result.output) == (1, "Error: name: no school has name='Nowhere'\n")
+
+
+def test_run_worker_starts_the_jobs_with_the_production_app(app, run_command, monkeypatch):
+    worker_apps = []
+    monkeypatch.setattr(cli, "run_worker", worker_apps.append)
+
+    run_command("run-worker")
+
+    assert worker_apps == [app]

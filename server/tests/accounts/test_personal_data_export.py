@@ -1,0 +1,57 @@
+from belltower.models.audit_entry import AuditEntry
+from tests.support.assertions import get_error
+from tests.support.personal_data import EMAIL, MESSAGE_TEXT, NAME, PUSH_TOKEN
+
+
+def test_export_has_the_account_and_its_devices(history):
+    export = history.client.get("/me/export").json
+
+    assert (export["account"]["name"], export["account"]["email"]) == (NAME, EMAIL)
+    assert [device["pushToken"] for device in export["devices"]] == [PUSH_TOKEN]
+
+
+def test_export_has_registrations_scans_and_certificates(history):
+    export = history.client.get("/me/export").json
+
+    (registration,) = export["registrations"]
+    assert (registration["event"], registration["sessions"]) == (
+        "Spring Concert",
+        ["Session at 10:00"],
+    )
+    assert [scan["outcome"] for scan in export["ticketScans"]] == ["checked_in"]
+    assert [item["verifyCode"] for item in export["certificates"]] == ["VERIFYCODE"]
+
+
+def test_export_has_chat_messages_and_reports(history):
+    export = history.client.get("/me/export").json
+
+    assert [message["text"] for message in export["chatMessages"]] == [MESSAGE_TEXT]
+    assert [report["reason"] for report in export["reportsMade"]] == ["spam"]
+
+
+def test_staff_export_has_their_scans_but_no_attendee(history, staff_client):
+    response = staff_client.get("/me/export")
+
+    assert len(response.json["scansMade"]) == 1
+    assert [text for text in (NAME, EMAIL, MESSAGE_TEXT) if text in response.text] == []
+
+
+def test_export_of_a_new_user_has_no_rows_of_others(history, student_client):
+    export = student_client.get("/me/export").json
+
+    filled_sections = {name for name, value in export.items() if value}
+    assert filled_sections == {"exportedAt", "account", "devices", "auditEntries"}
+
+
+def test_export_is_an_audited_download(student_client, store):
+    response = student_client.get("/me/export")
+
+    assert response.headers["Content-Disposition"] == "attachment; filename=my-belltower-data.json"
+    assert store.count_rows(AuditEntry, action="personal_data_exported") == 1
+
+
+def test_sixth_export_in_a_minute_is_rate_limited(student_client):
+    for _ in range(5):
+        student_client.get("/me/export")
+
+    assert get_error(student_client.get("/me/export")) == (429, "rate_limited")
