@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CurrentUserContext, useCurrentUserQuery, type CurrentUser } from '@/api/currentUser';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
@@ -34,9 +34,10 @@ function renderProfile(user: CurrentUser = buildUser(), now = '2027-01-12T15:00:
   return renderScreen(<LiveProfileScreen />, { user });
 }
 
+/** Presses the last match, which is the dialog's when a dialog repeats a label. */
 async function pressButton(name: string) {
   const buttons = await screen.findAllByRole('button', { name });
-  buttons.slice(-1).forEach((button) => fireEvent.press(button));
+  await act(async () => buttons.slice(-1).forEach((button) => fireEvent.press(button)));
 }
 
 async function signOutThroughDialog() {

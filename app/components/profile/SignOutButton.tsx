@@ -6,15 +6,17 @@ import { useCurrentUser } from '@/api/currentUser';
 import { Button } from '@/components/buttons/Button';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { getSignOutWarning } from '@/lib/signOutWarning';
+import { useUnsyncedScanCount } from '@/stores/scanQueue';
 
 export function SignOutButton(): ReactElement {
   const { role } = useCurrentUser();
+  const unsyncedScanCount = useUnsyncedScanCount();
   const confirm = useConfirm();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Sign out?',
-      message: getSignOutWarning(role, 0),
+      message: getSignOutWarning(role, unsyncedScanCount),
       confirmLabel: 'Sign out',
       cancelLabel: 'Stay signed in',
       isDestructive: true,

@@ -4,6 +4,7 @@ import { isStaff, useCurrentUser, useCurrentUserQuery } from '@/api/currentUser'
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { NotificationToggles } from '@/components/notifications/NotificationToggles';
 import { AdminLinks, StaffLinks } from '@/components/profile/ManagementLinks';
 import { PersonalDataSection } from '@/components/profile/PersonalDataSection';
 import { ProfileHeader } from '@/components/profile/ProfileHeader';
@@ -20,6 +21,7 @@ export function ProfileScreen(): ReactElement {
         <ProfileHeader />
         {isStaff(user) && <StaffLinks />}
         {user.isAdmin && <AdminLinks />}
+        <NotificationToggles />
         <ThemePicker />
         <PersonalDataSection />
         <SignOutButton />

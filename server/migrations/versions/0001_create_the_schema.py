@@ -118,7 +118,6 @@ def upgrade() -> None:
         sa.Column("is_admin", sa.Boolean(), nullable=False),
         sa.Column("is_active", sa.Boolean(), nullable=False),
         sa.Column("sso_subject", sa.Text(), nullable=True),
-        sa.Column("push_tokens", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
             "muted_notification_kinds",
             postgresql.ARRAY(
