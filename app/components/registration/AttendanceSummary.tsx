@@ -1,0 +1,36 @@
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTimeZone } from '@/api/useTimeZone';
+import { EventThumbnail } from '@/components/event/EventThumbnail';
+import { Card } from '@/components/layout/Card';
+import { IconText } from '@/components/text/IconText';
+import { Text } from '@/components/text/Text';
+import {
+  getAttendanceTimes,
+  getAttendanceVenue,
+  type Attendance,
+} from '@/lib/registrationSchedule';
+import { formatDay, formatTimeRange } from '@/lib/schoolTime';
+import { useIsLargeText } from '@/theme/fontScale';
+
+export function AttendanceSummary({ attendance }: { attendance: Attendance }): ReactElement {
+  const isLargeText = useIsLargeText();
+  const timeZone = useTimeZone();
+  const { startAt, endAt } = getAttendanceTimes(attendance);
+  const venue = getAttendanceVenue(attendance);
+  return (
+    <Card padding="compact" className="flex-row gap-3">
+      {!isLargeText && <EventThumbnail event={attendance.event} />}
+      <View className="flex-1 justify-center gap-1">
+        <Text variant="cardTitle">{attendance.event.title}</Text>
+        <IconText icon={CalendarBlankIcon}>
+          {formatDay(startAt, timeZone)}, {formatTimeRange(startAt, endAt, timeZone)}
+        </IconText>
+        {venue && <IconText icon={MapPinIcon}>{venue.name}</IconText>}
+      </View>
+    </Card>
+  );
+}
