@@ -30,6 +30,7 @@ class EventPlan:
     audience: tuple[Role, ...] = tuple(Role)
     certificate_type: CertificateType = CertificateType.NONE
     status: EventStatus = EventStatus.PUBLISHED
+    cancellation_reason: str = ""
     registration_opens_in_days: int | None = None
     # Names of people who register last, and so wait if the event is full.
     participants: tuple[str, ...] = ()

@@ -21,12 +21,12 @@ def seed_registrations(events: SeededEvents, users: list[User]) -> None:
 
 
 def _choose_registrants(plan: EventPlan, users: list[User], random: Random) -> list[User]:
+    participants = [get_user(users, name) for name in plan.participants]
     candidates = [
         user
         for user in users[len(SCHOOL_LOGINS) :]
-        if user.role in plan.audience and not user.is_staff
+        if user.role in plan.audience and not user.is_staff and user not in participants
     ]
-    participants = [get_user(users, name) for name in plan.participants]
     other_count = plan.registration_count - len(participants)
     # The first candidates have the names in many scripts, which should be in every list.
     pool = candidates[: other_count + other_count // 8]

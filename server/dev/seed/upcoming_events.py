@@ -41,7 +41,7 @@ UPCOMING_EVENTS = (
             SessionPlan("Grand final", 95, 25),
         ),
         certificate_type=CertificateType.PARTICIPATION,
-        participants=(STUDENT,),
+        participants=(STUDENT, "Liam Chen", "Sam Lee"),
     ),
     EventPlan(
         title="Kitchen Chemistry",
@@ -260,7 +260,7 @@ UPCOMING_EVENTS = (
         capacity=18,
         registration_count=11,
         description="See Jupiter’s moons through the school telescope.",
-        status=EventStatus.CANCELLED,
+        cancellation_reason="Thick cloud is forecast. We will try again next month.",
         participants=(STUDENT,),
     ),
     EventPlan(
