@@ -11,7 +11,10 @@ import { App } from './App';
 async function runBackgroundFetch(device: DeviceServices): Promise<void> {
   await restoreSession(device);
   if (getAccessToken() === null) return;
-  await Promise.all(SIGNED_IN_AREAS.map((area) => area.runBackgroundFetch?.(device)));
+  const tasks = SIGNED_IN_AREAS.map((area) => area.runBackgroundFetch?.(device));
+  // The system suspends the app once this settles, so one failure must not cut the others short.
+  await Promise.allSettled(tasks);
+  await Promise.all(tasks);
 }
 
 /** Call while the entry module is evaluated: the system starts a background task without a view. */
