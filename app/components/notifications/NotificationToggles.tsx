@@ -10,6 +10,7 @@ import { ListGroup } from '@/components/layout/ListGroup';
 
 import { listReceivableKinds, NOTIFICATION_KINDS } from './notificationKinds';
 import { NotificationPermissionNotice } from './NotificationPermissionNotice';
+import { ReminderToggle } from './ReminderToggle';
 
 export function NotificationToggles(): ReactElement {
   const user = useCurrentUser();
@@ -31,6 +32,7 @@ export function NotificationToggles(): ReactElement {
         title="Notifications"
         footnote="Updates that you turn off still appear under the bell."
       >
+        <ReminderToggle />
         {listReceivableKinds(user).map((kind) => (
           <SwitchRow
             key={kind}
