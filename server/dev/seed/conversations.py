@@ -43,7 +43,7 @@ def seed_conversations(events: SeededEvents, users: list[User]) -> None:
         )
         for index, (author_name, text, is_announcement) in enumerate(lines):
             posted = post_message(get_user(users, author_name), event.id, text, is_announcement)
-            message = get_by_id(ChatMessage, posted.id)
+            message = get_by_id(ChatMessage, posted.message.id)
             message.sent_at = get_current_time() - (len(lines) - index) * MESSAGE_INTERVAL
             if text == REPORTED_TEXT:
                 report_message(get_user(users, "Liam Chen"), message.id, ReportReason.SPAM)
