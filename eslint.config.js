@@ -10,11 +10,18 @@ const LAYERS = [
   ['device', 'theme', 'lib', 'config'],
 ].map((directories) => directories.map((directory) => `./app/${directory}`));
 
-const layerZones = LAYERS.slice(1).map((target, index) => ({
-  target,
-  from: LAYERS.slice(0, index + 1).flat(),
-  message: 'Imports run one way: navigation, screens, components, api and stores, then the rest.',
-}));
+const layerZones = LAYERS.flatMap((target, index) =>
+  LAYERS.slice(0, index)
+    .flat()
+    .map((from) => ({
+      target,
+      from,
+      // The API's generated types contain no code, so every layer may use them.
+      except: from === './app/api' ? ['./types.ts'] : [],
+      message:
+        'Imports run one way: navigation, screens, components, api and stores, then the rest.',
+    })),
+);
 
 const productionZone = {
   target: ['./app', './index.ts'],
