@@ -20,7 +20,7 @@ def list_categories() -> CategoryPage:
 
 def create_category(values: CategoryInput) -> CategoryDetail:
     lock_campus()
-    _require_unique_name(values.name, category_id=None)
+    _require_unique_name(values, category_id=None)
     if db_session.execute(select(func.count(Category.id))).scalar_one() >= MAX_CATEGORY_COUNT:
         raise ConflictError(
             "too_many_categories",
@@ -36,7 +36,7 @@ def create_category(values: CategoryInput) -> CategoryDetail:
 def update_category(category_id: UUID, values: CategoryInput) -> CategoryDetail:
     lock_campus()
     category = get_by_id(Category, category_id)
-    _require_unique_name(values.name, category_id)
+    _require_unique_name(values, category_id)
     category.name, category.color, category.icon = values.name, values.color, values.icon
     return CategoryDetail.model_validate(category)
 
@@ -53,13 +53,13 @@ def delete_category(category_id: UUID) -> None:
     db_session.delete(category)
 
 
-def _require_unique_name(name: str, category_id: UUID | None) -> None:
-    existing_id = db_session.scalar(
-        select(Category.id).where(func.lower(Category.name) == func.lower(name))
+def _require_unique_name(values: CategoryInput, category_id: UUID | None) -> None:
+    existing = db_session.scalar(
+        select(Category).where(func.lower(Category.name) == func.lower(values.name))
     )
-    if existing_id not in (None, category_id):
+    if existing is not None and existing.id != category_id:
         raise ConflictError(
             "duplicate_category",
-            f"category_id={existing_id} has the same name",
-            existing_id=existing_id,
+            f"category_id={existing.id} has the same name",
+            is_identical=all(getattr(existing, name) == value for name, value in values),
         )

@@ -56,16 +56,17 @@ def delete_venue(venue_id: UUID) -> None:
 
 
 def _require_unique_venue(values: VenueInput, venue_id: UUID | None) -> None:
-    existing_id = db_session.scalar(
-        select(Venue.id).where(
+    existing = db_session.scalar(
+        select(Venue).where(
             func.lower(Venue.name) == func.lower(values.name),
             func.lower(Venue.building) == func.lower(values.building),
             func.lower(Venue.floor) == func.lower(values.floor),
         )
     )
-    if existing_id not in (None, venue_id):
+    if existing is not None and existing.id != venue_id:
         raise ConflictError(
             "duplicate_venue",
-            f"venue_id={existing_id} has the same name, building and floor",
-            existing_id=existing_id,
+            f"venue_id={existing.id} has the same name, building and floor",
+            # Lets a client recognize its own request, repeated after a lost response.
+            is_identical=all(getattr(existing, name) == value for name, value in values),
         )
