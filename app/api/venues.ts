@@ -1,5 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { ignoreMissingResource, ignoreRepeatedCreation, refreshWithEvents } from './campusWrites';
 import { api } from './client';
 import { fetchAllPages } from './pagination';
 import { queryKeys } from './queryKeys';
@@ -7,6 +8,8 @@ import { OFFLINE_QUERY } from './queryPersistence';
 import type { Schemas } from './types';
 
 export type Venue = Schemas['VenueDetail'];
+export type VenueInput = Schemas['VenueInput'];
+export type VenueScheduleEntry = Schemas['VenueScheduleEntry'];
 
 /** Every venue of the school, sorted by name. */
 export function useVenuesQuery(): UseQueryResult<Venue[]> {
@@ -15,5 +18,34 @@ export function useVenuesQuery(): UseQueryResult<Venue[]> {
     queryFn: ({ signal }) =>
       fetchAllPages((cursor) => api.get('/venues', { params: { query: { cursor } }, signal })),
     ...OFFLINE_QUERY,
+  });
+}
+
+/** Today's and tomorrow's events at every venue. */
+export function useVenueScheduleQuery(): UseQueryResult<VenueScheduleEntry[]> {
+  return useQuery({
+    queryKey: [...queryKeys.events, 'venueSchedule'],
+    queryFn: ({ signal }) =>
+      fetchAllPages((cursor) => api.get('/venue-schedule', { params: { query: { cursor } }, signal })),
+    ...OFFLINE_QUERY,
+  });
+}
+
+/** Creates a venue when `venueId` is undefined. */
+export function useSaveVenueMutation(venueId?: string): UseMutationResult<unknown, Error, VenueInput> {
+  return useMutation({
+    mutationFn: (body) =>
+      venueId
+        ? api.put('/venues/{venue_id}', { params: { path: { venue_id: venueId } }, body })
+        : api.post('/venues', { body }).catch(ignoreRepeatedCreation),
+    onSuccess: () => refreshWithEvents(queryKeys.venues),
+  });
+}
+
+export function useDeleteVenueMutation(): UseMutationResult<unknown, Error, string> {
+  return useMutation({
+    mutationFn: (venueId) =>
+      api.delete('/venues/{venue_id}', { params: { path: { venue_id: venueId } } }).catch(ignoreMissingResource),
+    onSuccess: () => refreshWithEvents(queryKeys.venues),
   });
 }

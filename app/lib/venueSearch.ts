@@ -1,3 +1,4 @@
+import { formatFloor } from './map/floors';
 import { createSearchMatcher, normalizeSearchText } from './search';
 
 interface SearchableVenue {
@@ -8,7 +9,7 @@ interface SearchableVenue {
 
 /** Returns "Arts Centre · Ground floor", or an empty string for an outdoor venue. */
 export function formatVenueLocation({ building, floor }: SearchableVenue): string {
-  return [building, floor].filter(Boolean).join(' · ');
+  return [building, formatFloor(floor)].filter(Boolean).join(' · ');
 }
 
 /**

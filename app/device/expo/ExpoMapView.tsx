@@ -9,10 +9,10 @@ import { ExpoMapMarker } from './ExpoMapMarker';
 /** Apple Maps repeats a marker press as a map press once its double-tap recognizer times out. */
 const MARKER_PRESS_GUARD_MS = 600;
 
-function PlanOverlay({ imageUri, bounds }: MapOverlay): ReactElement {
+function PlanOverlay({ imageUri, bounds, opacity }: MapOverlay): ReactElement {
   const northEast: [number, number] = [bounds.north, bounds.east];
   const southWest: [number, number] = [bounds.south, bounds.west];
-  return <Overlay image={{ uri: imageUri }} bounds={[northEast, southWest]} />;
+  return <Overlay image={{ uri: imageUri }} bounds={[northEast, southWest]} opacity={opacity} />;
 }
 
 export function ExpoMapView({ ref, ...props }: MapViewProps): ReactElement {
@@ -62,7 +62,7 @@ export function ExpoMapView({ ref, ...props }: MapViewProps): ReactElement {
       accessibilityLabel={props.accessibilityLabel}
       userInterfaceStyle={colorScheme}
       initialRegion={lastRegion ?? props.initialRegion}
-      mapPadding={{ top: 0, right: 0, bottom: props.bottomPadding ?? 0, left: 0 }}
+      mapPadding={{ top: props.topPadding ?? 0, right: 0, bottom: props.bottomPadding ?? 0, left: 0 }}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 
 import type { Coordinate } from './common';
 
-/** The centre and span, in degrees, of the map's area above `bottomPadding`. */
+/** The centre and span, in degrees, of the map's area between `topPadding` and `bottomPadding`. */
 export interface MapRegion extends Coordinate {
   latitudeDelta: number;
   longitudeDelta: number;
@@ -26,6 +26,8 @@ export interface MapOverlay {
   /** A north-up image, as returned by `FileService.cacheImage`. */
   imageUri: string;
   bounds: { north: number; south: number; east: number; west: number };
+  /** From 0 to 1. Apple Maps ignores it. */
+  opacity?: number;
 }
 
 export interface MapViewHandle {
@@ -42,6 +44,8 @@ export interface MapViewProps {
   markers: readonly MapMarker[];
   userPosition?: Coordinate | null;
   overlay?: MapOverlay | null;
+  /** Height covered by controls. Regions are centred in the area below it. */
+  topPadding?: number;
   /** Height covered by a sheet. Regions are centred in the area above it. */
   bottomPadding?: number;
   /** Not called for a press on a marker. */

@@ -13,11 +13,11 @@ import { ZoomControls } from './ZoomControls';
 const MIN_VIEWPORT_HEIGHT_PIXELS = 100;
 
 export function BrowserMapView(props: MapViewProps): ReactElement {
-  const { markers, overlay, userPosition, bottomPadding = 0 } = props;
+  const { markers, overlay, userPosition, topPadding = 0, bottomPadding = 0 } = props;
   const [size, setSize] = useState<Size | null>(null);
   const viewport = size && {
     width: size.width,
-    height: Math.max(size.height - bottomPadding, MIN_VIEWPORT_HEIGHT_PIXELS),
+    height: Math.max(size.height - topPadding - bottomPadding, MIN_VIEWPORT_HEIGHT_PIXELS),
   };
   const [camera, setCamera] = useMapCamera(props, viewport);
 
@@ -39,7 +39,7 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
         <div style={{ position: 'absolute', inset: 0, overflow: 'clip', isolation: 'isolate' }}>
           <MapSurface
             camera={camera}
-            viewport={viewport}
+            center={{ left: viewport.width / 2, top: topPadding + viewport.height / 2 }}
             onCameraChange={setCamera}
             onPress={props.onPress}
           >

@@ -14,7 +14,6 @@ import {
   zoomCamera,
   type MapCamera,
   type Point,
-  type Size,
 } from './projection';
 
 const DRAG_THRESHOLD_PIXELS = 4;
@@ -22,17 +21,17 @@ const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;
 
 interface MapSurfaceProps {
   camera: MapCamera;
-  viewport: Size;
+  /** The position of the camera's centre, in pixels. */
+  center: { left: number; top: number };
   children: ReactNode;
   onCameraChange: (camera: MapCamera) => void;
   onPress?: (coordinate: Coordinate) => void;
 }
 
-/** Handles drag, wheel and click. Positions `children` relative to the viewport's centre. */
+/** Handles drag, wheel and click. Positions `children` relative to `center`. */
 export function MapSurface(props: MapSurfaceProps): ReactElement {
-  const { camera, viewport, children, onCameraChange, onPress } = props;
+  const { camera, center, children, onCameraChange, onPress } = props;
   const dragRef = useRef<{ start: Point; camera: MapCamera; hasMoved: boolean } | null>(null);
-  const center = { left: viewport.width / 2, top: viewport.height / 2 };
 
   function getOffset({ clientX, clientY, currentTarget }: MouseEvent): Point {
     const { left, top } = currentTarget.getBoundingClientRect();

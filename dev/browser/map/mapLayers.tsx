@@ -27,7 +27,7 @@ function getPinStyle(
 }
 
 export function OverlayLayer(props: { camera: MapCamera; overlay: MapOverlay }): ReactElement {
-  const { imageUri, bounds } = props.overlay;
+  const { imageUri, bounds, opacity } = props.overlay;
   const start = projectCoordinate(props.camera, { latitude: bounds.north, longitude: bounds.west });
   const end = projectCoordinate(props.camera, { latitude: bounds.south, longitude: bounds.east });
   const frame = { left: start.x, top: start.y, width: end.x - start.x, height: end.y - start.y };
@@ -36,7 +36,7 @@ export function OverlayLayer(props: { camera: MapCamera; overlay: MapOverlay }):
       src={imageUri}
       alt="Campus plan"
       draggable={false}
-      style={{ position: 'absolute', maxWidth: 'none', ...frame }}
+      style={{ position: 'absolute', maxWidth: 'none', opacity, ...frame }}
     />
   );
 }

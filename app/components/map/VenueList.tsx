@@ -1,0 +1,54 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { DoorIcon } from 'phosphor-react-native/src/icons/Door';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+
+import type { Venue } from '@/api/venues';
+import { DataList } from '@/components/layout/DataList';
+import { ListGroupItem } from '@/components/layout/ListGroup';
+import { ListRow } from '@/components/layout/ListRow';
+import { formatVenueLocation } from '@/lib/venueSearch';
+
+interface VenueListProps extends Pick<FlashListProps<Venue>, 'ListEmptyComponent' | 'ListHeaderComponent' | 'contentContainerStyle'> {
+  venues: readonly Venue[];
+  /** The list returns to its first row when this changes. */
+  searchQuery?: string;
+  formatSubtitle?: (venue: Venue) => string;
+  onVenuePress: (venue: Venue) => void;
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function VenueList({
+  venues,
+  searchQuery,
+  formatSubtitle = formatVenueLocation,
+  onVenuePress,
+  ...listProps
+}: VenueListProps): ReactElement {
+  const listRef = useRef<FlashListRef<Venue>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchQuery]);
+
+  const renderVenue = useCallback(
+    ({ item: venue, index }: { item: Venue; index: number }) => (
+      <ListGroupItem index={index} rowCount={venues.length}>
+        <ListRow
+          icon={venue.building ? DoorIcon : MapPinIcon}
+          title={venue.name}
+          subtitle={formatSubtitle(venue)}
+          onPress={() => onVenuePress(venue)}
+        />
+      </ListGroupItem>
+    ),
+    [venues.length, formatSubtitle, onVenuePress],
+  );
+
+  return (
+    <DataList
+      ref={listRef}
+      data={venues}
+      hasRowGap={false}
+      renderItem={renderVenue}
+      {...listProps}
+    />
+  );
+}
