@@ -1,4 +1,9 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { MapOverlay, PickedFile } from '@/device';
 
@@ -23,7 +28,9 @@ export function useCampusPlanQuery(): UseQueryResult<CampusPlan> {
 }
 
 export function usePlanImageUri(image: PlanImage | null | undefined): string | undefined {
-  return useImageUri(image ? { path: `/images/${image.id}`, cacheKey: 'campus-plan', version: image.id } : null);
+  return useImageUri(
+    image ? { path: `/images/${image.id}`, cacheKey: 'campus-plan', version: image.id } : null,
+  );
 }
 
 /** Returns `null` until the plan has bounds and its image is on the phone. */
@@ -45,7 +52,11 @@ export function useUploadPlanImageMutation(): UseMutationResult<CampusPlan, Erro
   });
 }
 
-export function useSavePlanBoundsMutation(): UseMutationResult<CampusPlan, Error, Schemas['PlanBoundsInput']> {
+export function useSavePlanBoundsMutation(): UseMutationResult<
+  CampusPlan,
+  Error,
+  Schemas['PlanBoundsInput']
+> {
   return useMutation({
     mutationFn: (body) => api.put('/campus-plan/bounds', { body }),
     onSuccess: storeCampusPlan,

@@ -1,4 +1,9 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { ignoreMissingResource, ignoreRepeatedCreation, refreshWithEvents } from './campusWrites';
 import { api } from './client';
@@ -19,11 +24,16 @@ export function useCategoriesQuery(): UseQueryResult<Category[]> {
 }
 
 /** Creates a category when `categoryId` is undefined. */
-export function useSaveCategoryMutation(categoryId?: string): UseMutationResult<unknown, Error, CategoryInput> {
+export function useSaveCategoryMutation(
+  categoryId?: string,
+): UseMutationResult<unknown, Error, CategoryInput> {
   return useMutation({
     mutationFn: (body) =>
       categoryId
-        ? api.put('/categories/{category_id}', { params: { path: { category_id: categoryId } }, body })
+        ? api.put('/categories/{category_id}', {
+            params: { path: { category_id: categoryId } },
+            body,
+          })
         : api.post('/categories', { body }).catch(ignoreRepeatedCreation),
     onSuccess: () => refreshWithEvents(queryKeys.categories),
   });
@@ -32,7 +42,9 @@ export function useSaveCategoryMutation(categoryId?: string): UseMutationResult<
 export function useDeleteCategoryMutation(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (categoryId) =>
-      api.delete('/categories/{category_id}', { params: { path: { category_id: categoryId } } }).catch(ignoreMissingResource),
+      api
+        .delete('/categories/{category_id}', { params: { path: { category_id: categoryId } } })
+        .catch(ignoreMissingResource),
     onSuccess: () => refreshWithEvents(queryKeys.categories),
   });
 }

@@ -1,4 +1,9 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { ignoreMissingResource, ignoreRepeatedCreation, refreshWithEvents } from './campusWrites';
 import { api } from './client';
@@ -26,13 +31,17 @@ export function useVenueScheduleQuery(): UseQueryResult<VenueScheduleEntry[]> {
   return useQuery({
     queryKey: [...queryKeys.events, 'venueSchedule'],
     queryFn: ({ signal }) =>
-      fetchAllPages((cursor) => api.get('/venue-schedule', { params: { query: { cursor } }, signal })),
+      fetchAllPages((cursor) =>
+        api.get('/venue-schedule', { params: { query: { cursor } }, signal }),
+      ),
     ...OFFLINE_QUERY,
   });
 }
 
 /** Creates a venue when `venueId` is undefined. */
-export function useSaveVenueMutation(venueId?: string): UseMutationResult<unknown, Error, VenueInput> {
+export function useSaveVenueMutation(
+  venueId?: string,
+): UseMutationResult<unknown, Error, VenueInput> {
   return useMutation({
     mutationFn: (body) =>
       venueId
@@ -45,7 +54,9 @@ export function useSaveVenueMutation(venueId?: string): UseMutationResult<unknow
 export function useDeleteVenueMutation(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (venueId) =>
-      api.delete('/venues/{venue_id}', { params: { path: { venue_id: venueId } } }).catch(ignoreMissingResource),
+      api
+        .delete('/venues/{venue_id}', { params: { path: { venue_id: venueId } } })
+        .catch(ignoreMissingResource),
     onSuccess: () => refreshWithEvents(queryKeys.venues),
   });
 }

@@ -30,7 +30,12 @@ interface CampusMapProps {
   isLoadingVenues: boolean;
 }
 
-export function CampusMap({ venues, campusRegion, linkedVenueId, isLoadingVenues }: CampusMapProps): ReactElement {
+export function CampusMap({
+  venues,
+  campusRegion,
+  linkedVenueId,
+  isLoadingVenues,
+}: CampusMapProps): ReactElement {
   const { MapView } = useDeviceServices();
   const { scheme } = useTheme();
   const topInset = useEdgeToEdgeTopInset();
@@ -57,7 +62,11 @@ export function CampusMap({ venues, campusRegion, linkedVenueId, isLoadingVenues
     } else if (firstVenue && groupVenues.length === 1) {
       changeSelection({ kind: 'venue', venueId: firstVenue.id });
     } else {
-      changeSelection({ kind: 'rooms', coordinate, venueIds: new Set(groupVenues.map(({ id }) => id)) });
+      changeSelection({
+        kind: 'rooms',
+        coordinate,
+        venueIds: new Set(groupVenues.map(({ id }) => id)),
+      });
     }
   }
 
@@ -68,7 +77,10 @@ export function CampusMap({ venues, campusRegion, linkedVenueId, isLoadingVenues
   }
 
   return (
-    <View className="flex-1 overflow-hidden" onLayout={(event) => setMapHeight(event.nativeEvent.layout.height)}>
+    <View
+      className="flex-1 overflow-hidden"
+      onLayout={(event) => setMapHeight(event.nativeEvent.layout.height)}
+    >
       <MapView
         ref={mapRef}
         accessibilityLabel="Campus map"
@@ -83,11 +95,24 @@ export function CampusMap({ venues, campusRegion, linkedVenueId, isLoadingVenues
         onRegionChange={camera.recordRegion}
       />
       {/* A plan can have any colour, so the status bar needs a ground of its own. */}
-      <View pointerEvents="none" className="bg-background opacity-70" style={{ height: topInset }} />
-      <MapSearch venues={venues} selection={selection} onSelectionChange={changeSelection} onHeightChange={setSearchHeight} />
+      <View
+        pointerEvents="none"
+        className="bg-background opacity-70"
+        style={{ height: topInset }}
+      />
+      <MapSearch
+        venues={venues}
+        selection={selection}
+        onSelectionChange={changeSelection}
+        onHeightChange={setSearchHeight}
+      />
       {selection?.kind !== 'search' && (
         <View pointerEvents="box-none" className="absolute inset-0 justify-end">
-          <MapControls user={user} onShowCampus={() => camera.showRegion(campusRegion)} onLocate={showUserPosition} />
+          <MapControls
+            user={user}
+            onShowCampus={() => camera.showRegion(campusRegion)}
+            onLocate={showUserPosition}
+          />
           {selection && (
             <SelectionPanel
               selection={selection}

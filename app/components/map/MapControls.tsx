@@ -18,7 +18,12 @@ interface MapControlsProps {
 export function MapControls({ user, onShowCampus, onLocate }: MapControlsProps): ReactElement {
   return (
     <View className="m-page self-end rounded-control bg-surface" style={ELEVATION.featured}>
-      <IconButton icon={CornersOutIcon} label="Show whole campus" shape="square" onPress={onShowCampus} />
+      <IconButton
+        icon={CornersOutIcon}
+        label="Show whole campus"
+        shape="square"
+        onPress={onShowCampus}
+      />
       {user.isLocating ? (
         <View className="h-11 w-11 items-center justify-center">
           <Spinner label="Finding your location" />

@@ -35,7 +35,14 @@ interface MapPanelProps extends MapPanelFrame {
 }
 
 /** A sheet that leaves the map above it usable. */
-export function MapPanel({ label, header, size, onClose, onHeightChange, children }: MapPanelProps): ReactElement {
+export function MapPanel({
+  label,
+  header,
+  size,
+  onClose,
+  onHeightChange,
+  children,
+}: MapPanelProps): ReactElement {
   const { colors } = useTheme();
   const offset = useSharedValue(ENTRY_OFFSET_POINTS);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -55,7 +62,11 @@ export function MapPanel({ label, header, size, onClose, onHeightChange, childre
       aria-label={label}
       onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
       style={[
-        { backgroundColor: colors.surface, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+        {
+          backgroundColor: colors.surface,
+          borderTopLeftRadius: RADII.sheet,
+          borderTopRightRadius: RADII.sheet,
+        },
         ELEVATION.floating,
         size,
         slideStyle,
@@ -79,7 +90,12 @@ interface MapPanelHeaderProps {
   onBack?: () => void;
 }
 
-export function MapPanelHeader({ title, subtitle, onClose, onBack }: MapPanelHeaderProps): ReactElement {
+export function MapPanelHeader({
+  title,
+  subtitle,
+  onClose,
+  onBack,
+}: MapPanelHeaderProps): ReactElement {
   return (
     <View className={`flex-row items-start gap-1 pr-2.5 ${onBack ? 'pl-2.5' : 'pl-page'}`}>
       {onBack && <IconButton icon={ArrowLeftIcon} label="Back to rooms" onPress={onBack} />}

@@ -21,7 +21,12 @@ interface MapSearchProps {
 }
 
 /** Owns the query, so that a keystroke does not render the map. */
-export function MapSearch({ venues, selection, onSelectionChange, onHeightChange }: MapSearchProps): ReactElement {
+export function MapSearch({
+  venues,
+  selection,
+  onSelectionChange,
+  onHeightChange,
+}: MapSearchProps): ReactElement {
   const topInset = useEdgeToEdgeTopInset();
   const containerRef = useRef<View>(null);
   const [windowOffset, setWindowOffset] = useState(0);
@@ -56,7 +61,12 @@ export function MapSearch({ venues, selection, onSelectionChange, onHeightChange
       // The offline banner moves the screen down, which KeyboardAvoidingView does not measure.
       onLayout={() => containerRef.current?.measureInWindow((_x, y) => setWindowOffset(y))}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={windowOffset} pointerEvents="box-none" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={windowOffset}
+        pointerEvents="box-none"
+        style={styles.fill}
+      >
         <View pointerEvents="box-none" style={{ paddingTop: topInset }} onLayout={reportHeight}>
           <SearchField
             isFloating
@@ -68,7 +78,12 @@ export function MapSearch({ venues, selection, onSelectionChange, onHeightChange
           />
         </View>
         {isOpen && (
-          <SearchResultsPanel query={query} results={results} onVenuePress={selectVenue} onClose={() => onSelectionChange(null)} />
+          <SearchResultsPanel
+            query={query}
+            results={results}
+            onVenuePress={selectVenue}
+            onClose={() => onSelectionChange(null)}
+          />
         )}
       </KeyboardAvoidingView>
     </View>

@@ -9,7 +9,12 @@ interface MessagePanelProps extends MapPanelFrame {
   children: ReactNode;
 }
 
-export function MessagePanel({ title, maxHeight, children, ...frame }: MessagePanelProps): ReactElement {
+export function MessagePanel({
+  title,
+  maxHeight,
+  children,
+  ...frame
+}: MessagePanelProps): ReactElement {
   return (
     <MapPanel {...frame} label={title} size={{ maxHeight }}>
       <ScrollView className="grow-0">

@@ -15,7 +15,12 @@ interface RoomsPanelProps extends MapPanelFrame {
   onVenuePress: (venue: Venue) => void;
 }
 
-export function RoomsPanel({ venues, height, onVenuePress, ...frame }: RoomsPanelProps): ReactElement {
+export function RoomsPanel({
+  venues,
+  height,
+  onVenuePress,
+  ...frame
+}: RoomsPanelProps): ReactElement {
   const building = findSharedBuilding(venues);
   const title = building || 'In this spot';
   useAnnouncement(formatGroupLabel(venues));
@@ -24,7 +29,13 @@ export function RoomsPanel({ venues, height, onVenuePress, ...frame }: RoomsPane
       {...frame}
       label={title}
       size={{ height }}
-      header={<MapPanelHeader title={title} subtitle={formatVenueCount(venues.length)} onClose={frame.onClose} />}
+      header={
+        <MapPanelHeader
+          title={title}
+          subtitle={formatVenueCount(venues.length)}
+          onClose={frame.onClose}
+        />
+      }
     >
       <VenueList
         venues={sortByFloor(venues)}

@@ -22,7 +22,12 @@ interface SearchResultsPanelProps {
   onClose: () => void;
 }
 
-export function SearchResultsPanel({ query, results, onVenuePress, onClose }: SearchResultsPanelProps): ReactElement {
+export function SearchResultsPanel({
+  query,
+  results,
+  onVenuePress,
+  onClose,
+}: SearchResultsPanelProps): ReactElement {
   const countText = formatVenueCount(results.length);
   useAnnouncement(countText);
   return (

@@ -42,7 +42,11 @@ export function SelectionPanel(props: SelectionPanelProps): ReactElement | null 
   }
   if (!venue) {
     return (
-      <MessagePanel {...frame} title={props.isLoadingVenues ? 'Finding this venue…' : 'Venue not found'} maxHeight={maxHeight}>
+      <MessagePanel
+        {...frame}
+        title={props.isLoadingVenues ? 'Finding this venue…' : 'Venue not found'}
+        maxHeight={maxHeight}
+      >
         <Text tone="secondary">It isn’t on the map that is saved on this phone.</Text>
       </MessagePanel>
     );
@@ -53,7 +57,9 @@ export function SelectionPanel(props: SelectionPanelProps): ReactElement | null 
         {...frame}
         venues={focus.venues}
         height={maxHeight}
-        onVenuePress={({ id }) => onSelectionChange({ kind: 'venue', venueId: id, parent: selection })}
+        onVenuePress={({ id }) =>
+          onSelectionChange({ kind: 'venue', venueId: id, parent: selection })
+        }
       />
     );
   }

@@ -13,7 +13,8 @@ import { addDaysToDateKey, getDateKey, getZoneLabel } from '@/lib/schoolTime';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 
 function formatEntryTitle({ event, sessionTitles }: VenueScheduleEntry): string {
-  const sessionTexts = sessionTitles.length > 1 ? [`${sessionTitles.length} sessions`] : sessionTitles;
+  const sessionTexts =
+    sessionTitles.length > 1 ? [`${sessionTitles.length} sessions`] : sessionTitles;
   return [event.title, ...sessionTexts].join(' · ');
 }
 
@@ -35,7 +36,12 @@ export function VenueEventsToday({ venueId }: { venueId: string }): ReactElement
     return entries.map((entry) => (
       <EventRow
         key={entry.event.id}
-        event={{ ...entry.event, title: formatEntryTitle(entry), startAt: entry.startAt, endAt: entry.endAt }}
+        event={{
+          ...entry.event,
+          title: formatEntryTitle(entry),
+          startAt: entry.startAt,
+          endAt: entry.endAt,
+        }}
         onPress={() => navigation.navigate('EventDetail', { eventId: entry.event.id })}
       />
     ));

@@ -9,7 +9,10 @@ import { ListGroupItem } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
 import { formatVenueLocation } from '@/lib/venueSearch';
 
-interface VenueListProps extends Pick<FlashListProps<Venue>, 'ListEmptyComponent' | 'ListHeaderComponent' | 'contentContainerStyle'> {
+interface VenueListProps extends Pick<
+  FlashListProps<Venue>,
+  'ListEmptyComponent' | 'ListHeaderComponent' | 'contentContainerStyle'
+> {
   venues: readonly Venue[];
   /** The list returns to its first row when this changes. */
   searchQuery?: string;

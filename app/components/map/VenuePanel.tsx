@@ -7,7 +7,12 @@ import type { Venue } from '@/api/venues';
 import { StatusPill } from '@/components/feedback/StatusPill';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { IconText } from '@/components/text/IconText';
-import { formatDistance, getDistanceMeters, getVenueCoordinate, type Coordinate } from '@/lib/map/coordinates';
+import {
+  formatDistance,
+  getDistanceMeters,
+  getVenueCoordinate,
+  type Coordinate,
+} from '@/lib/map/coordinates';
 import { formatFloor } from '@/lib/map/floors';
 import { useIsLargeText } from '@/theme/fontScale';
 
@@ -21,7 +26,13 @@ interface VenuePanelProps extends MapPanelFrame {
   onBack?: () => void;
 }
 
-export function VenuePanel({ venue, userPosition, maxHeight, onBack, ...frame }: VenuePanelProps): ReactElement {
+export function VenuePanel({
+  venue,
+  userPosition,
+  maxHeight,
+  onBack,
+  ...frame
+}: VenuePanelProps): ReactElement {
   // A long name in large text can fill the panel, so it then scrolls with the content.
   const isLargeText = useIsLargeText();
   const header = <MapPanelHeader title={venue.name} onClose={frame.onClose} onBack={onBack} />;
@@ -36,7 +47,11 @@ export function VenuePanel({ venue, userPosition, maxHeight, onBack, ...frame }:
             {venue.building ? <StatusPill label={venue.building} /> : null}
             {venue.floor ? <StatusPill label={formatFloor(venue.floor)} /> : null}
             {distanceMeters !== null && (
-              <StatusPill label={formatDistance(distanceMeters)} tone="primary" icon={PersonSimpleWalkIcon} />
+              <StatusPill
+                label={formatDistance(distanceMeters)}
+                tone="primary"
+                icon={PersonSimpleWalkIcon}
+              />
             )}
           </View>
           {venue.notes ? (

@@ -5,7 +5,10 @@ import type { MapSelection } from './useMapSelection';
 import type { MapFocus } from './useVenueMarkers';
 
 /** Returns the selected venues and the position of their pin, or `null` if there are none. */
-export function findMapFocus(selection: MapSelection | null, venues: readonly Venue[]): MapFocus | null {
+export function findMapFocus(
+  selection: MapSelection | null,
+  venues: readonly Venue[],
+): MapFocus | null {
   if (selection?.kind === 'rooms') {
     const { coordinate, venueIds } = selection;
     return { coordinate, venues: venues.filter(({ id }) => venueIds.has(id)) };

@@ -50,5 +50,11 @@ export function useUserPosition(): UserPosition {
     return status === 'blocked' ? 'blocked' : 'denied';
   }
 
-  return { position, problem: getProblem(), isLocating, locateUser, dismissProblem: () => setHasFailed(false) };
+  return {
+    position,
+    problem: getProblem(),
+    isLocating,
+    locateUser,
+    dismissProblem: () => setHasFailed(false),
+  };
 }

@@ -16,7 +16,10 @@ export interface MapFocus {
   venues: Venue[];
 }
 
-export function createSelectedMarker(coordinate: Coordinate, accessibilityLabel: string): MapMarker {
+export function createSelectedMarker(
+  coordinate: Coordinate,
+  accessibilityLabel: string,
+): MapMarker {
   return {
     id: 'selected',
     coordinate,
@@ -41,17 +44,22 @@ export function useVenueMarkers(
   const groups = useMemo(() => listGroups(region, width), [listGroups, region, width]);
 
   const markers = groups
-    .filter(({ coordinate }) => coordinate.latitude !== focus?.coordinate.latitude || coordinate.longitude !== focus.coordinate.longitude)
-    .map(
-      (group): MapMarker => ({
-        id: group.id,
-        coordinate: group.coordinate,
-        accessibilityLabel: formatGroupLabel(group.venues),
-        content: <VenueGroupPin venueCount={group.venues.length} />,
-        appearanceKey: `${group.venues.length}:${fontScale}`,
-        onPress: () => onGroupPress(group),
-      }),
-    );
+    .filter(
+      ({ coordinate }) =>
+        coordinate.latitude !== focus?.coordinate.latitude ||
+        coordinate.longitude !== focus.coordinate.longitude,
+    )
+    .map((group): MapMarker => ({
+      id: group.id,
+      coordinate: group.coordinate,
+      accessibilityLabel: formatGroupLabel(group.venues),
+      content: <VenueGroupPin venueCount={group.venues.length} />,
+      appearanceKey: `${group.venues.length}:${fontScale}`,
+      onPress: () => onGroupPress(group),
+    }));
   if (!focus) return markers;
-  return [...markers, createSelectedMarker(focus.coordinate, `Selected: ${formatGroupLabel(focus.venues)}`)];
+  return [
+    ...markers,
+    createSelectedMarker(focus.coordinate, `Selected: ${formatGroupLabel(focus.venues)}`),
+  ];
 }

@@ -62,7 +62,12 @@ export function ExpoMapView({ ref, ...props }: MapViewProps): ReactElement {
       accessibilityLabel={props.accessibilityLabel}
       userInterfaceStyle={colorScheme}
       initialRegion={lastRegion ?? props.initialRegion}
-      mapPadding={{ top: props.topPadding ?? 0, right: 0, bottom: props.bottomPadding ?? 0, left: 0 }}
+      mapPadding={{
+        top: props.topPadding ?? 0,
+        right: 0,
+        bottom: props.bottomPadding ?? 0,
+        left: 0,
+      }}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

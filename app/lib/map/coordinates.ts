@@ -41,7 +41,9 @@ export function formatDistance(meters: number): string {
 export function parseDegrees(text: string, axis: Axis): number | null {
   const normalizedText = text.trim().replace(',', '.').replace(/^[−–]/, '-');
   const degrees = Number(normalizedText);
-  return DEGREES_PATTERN.test(normalizedText) && Math.abs(degrees) <= MAX_DEGREES[axis] ? degrees : null;
+  return DEGREES_PATTERN.test(normalizedText) && Math.abs(degrees) <= MAX_DEGREES[axis]
+    ? degrees
+    : null;
 }
 
 export function parseCoordinate(latitudeText: string, longitudeText: string): Coordinate | null {

@@ -7,7 +7,18 @@ const LEVEL_PATTERNS: [RegExp, number][] = [
   [/\b(ground|g|gf)\b/, 0],
   [/\b(roof|rooftop|attic|top)\b/, 1000],
 ];
-const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
+const ORDINAL_WORDS = [
+  'first',
+  'second',
+  'third',
+  'fourth',
+  'fifth',
+  'sixth',
+  'seventh',
+  'eighth',
+  'ninth',
+  'tenth',
+];
 const BASEMENT_PATTERN = /\b(basement|cellar|b\d*)\b/;
 const UNKNOWN_LEVEL = 2000;
 
@@ -24,7 +35,9 @@ export function getFloorLevel(floor: string): number {
 }
 
 /** Sorts from the lowest floor up, then by name, with "Room 9" before "Room 10". */
-export function sortByFloor<Venue extends { name: string; floor: string }>(venues: readonly Venue[]): Venue[] {
+export function sortByFloor<Venue extends { name: string; floor: string }>(
+  venues: readonly Venue[],
+): Venue[] {
   return venues
     .map((venue) => ({ venue, level: getFloorLevel(venue.floor) }))
     .sort(

@@ -19,7 +19,10 @@ export function findBoundsProblem({ north, south, east, west }: Bounds): BoundsP
 }
 
 /** Returns the smallest bounds that cover `region` without distorting the image. */
-export function suggestPlanBounds(region: Region, image: { width: number; height: number }): Bounds {
+export function suggestPlanBounds(
+  region: Region,
+  image: { width: number; height: number },
+): Bounds {
   const spanRatio = image.width / image.height / getLongitudeScale(region.latitude);
   const latitudeSpan = Math.max(region.latitudeDelta, region.longitudeDelta / spanRatio);
   const longitudeSpan = latitudeSpan * spanRatio;

@@ -12,7 +12,12 @@ export interface Bounds {
   west: number;
 }
 
-export const WORLD_REGION: Region = { latitude: 20, longitude: 0, latitudeDelta: 100, longitudeDelta: 100 };
+export const WORLD_REGION: Region = {
+  latitude: 20,
+  longitude: 0,
+  latitudeDelta: 100,
+  longitudeDelta: 100,
+};
 
 export const TILE_SIZE_POINTS = 256;
 const MIN_FITTED_SPAN_DEGREES = 0.002;
@@ -61,11 +66,15 @@ export function fitCoordinates(coordinates: readonly Coordinate[], marginFactor:
 
 /** Frames the venues around the median one, so that a distant venue does not shrink the campus. */
 export function findCampusRegion(coordinates: readonly Coordinate[]): Region | null {
-  const sortedCoordinates = [...coordinates].sort((first, second) => first.latitude - second.latitude);
+  const sortedCoordinates = [...coordinates].sort(
+    (first, second) => first.latitude - second.latitude,
+  );
   const median = sortedCoordinates[Math.floor(coordinates.length / 2)];
   if (!median) return null;
   return fitCoordinates(
-    coordinates.filter((coordinate) => getDistanceMeters(median, coordinate) <= CAMPUS_RADIUS_METERS),
+    coordinates.filter(
+      (coordinate) => getDistanceMeters(median, coordinate) <= CAMPUS_RADIUS_METERS,
+    ),
     CAMPUS_MARGIN_FACTOR,
   );
 }

@@ -47,29 +47,49 @@ export function createVenueClusterer<Venue extends LocatedVenue>(
     index
       .getClusters(getSurroundingBox(region), getZoom(region, widthPoints))
       .map(({ properties, geometry }) =>
-        'cluster_id' in properties ? describeCluster(properties.cluster_id, geometry.coordinates) : properties,
+        'cluster_id' in properties
+          ? describeCluster(properties.cluster_id, geometry.coordinates)
+          : properties,
       );
 }
 
-function groupByCoordinate<Venue extends LocatedVenue>(venues: readonly Venue[]): VenueGroup<Venue>[] {
+function groupByCoordinate<Venue extends LocatedVenue>(
+  venues: readonly Venue[],
+): VenueGroup<Venue>[] {
   const groupsById = new Map<string, VenueGroup<Venue>>();
   for (const venue of venues) {
     const id = `${venue.lat},${venue.lng}`;
-    const group = groupsById.get(id) ?? { id, coordinate: getVenueCoordinate(venue), venues: [], expansionZoom: null };
+    const group = groupsById.get(id) ?? {
+      id,
+      coordinate: getVenueCoordinate(venue),
+      venues: [],
+      expansionZoom: null,
+    };
     group.venues.push(venue);
     groupsById.set(id, group);
   }
   return [...groupsById.values()];
 }
 
-function createPointFeature<Venue>(group: VenueGroup<Venue>): Supercluster.PointFeature<VenueGroup<Venue>> {
+function createPointFeature<Venue>(
+  group: VenueGroup<Venue>,
+): Supercluster.PointFeature<VenueGroup<Venue>> {
   const { latitude, longitude } = group.coordinate;
-  return { type: 'Feature', geometry: { type: 'Point', coordinates: [longitude, latitude] }, properties: group };
+  return {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [longitude, latitude] },
+    properties: group,
+  };
 }
 
 /** Covers twice the region's longer span, so that markers are in place before a pan reveals them. */
 function getSurroundingBox(region: Region): [number, number, number, number] {
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
   const latitudeMargin = Math.max(latitudeDelta, longitudeDelta);
-  return [longitude - longitudeDelta, latitude - latitudeMargin, longitude + longitudeDelta, latitude + latitudeMargin];
+  return [
+    longitude - longitudeDelta,
+    latitude - latitudeMargin,
+    longitude + longitudeDelta,
+    latitude + latitudeMargin,
+  ];
 }

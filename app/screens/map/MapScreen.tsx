@@ -28,13 +28,19 @@ function EmptyMap({ onRefresh }: { onRefresh: () => Promise<unknown> }): ReactEl
             ? 'Add your rooms, halls and fields so that people can find them.'
             : 'Rooms and halls will appear here once your school adds them.'
         }
-        action={isAdmin ? { label: 'Add venues', onPress: () => navigation.navigate('AdminVenues') } : undefined}
+        action={
+          isAdmin
+            ? { label: 'Add venues', onPress: () => navigation.navigate('AdminVenues') }
+            : undefined
+        }
       />
     </ScrollContent>
   );
 }
 
-export function MapScreen({ route }: StaticScreenProps<{ venueId?: string } | undefined>): ReactElement {
+export function MapScreen({
+  route,
+}: StaticScreenProps<{ venueId?: string } | undefined>): ReactElement {
   const { school } = useCurrentUser();
   const venuesQuery = useVenuesQuery();
   const campusRegion = useCampusRegion(venuesQuery.data);

@@ -8,13 +8,7 @@ import {
 
 import type { Coordinate } from '@/device';
 
-import {
-  panCamera,
-  unprojectOffset,
-  zoomCamera,
-  type MapCamera,
-  type Point,
-} from './projection';
+import { panCamera, unprojectOffset, zoomCamera, type MapCamera, type Point } from './projection';
 
 const DRAG_THRESHOLD_PIXELS = 4;
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;

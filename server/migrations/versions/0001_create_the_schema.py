@@ -236,6 +236,33 @@ def upgrade() -> None:
         sa.UniqueConstraint("code_hash", name=op.f("uq_authorization_code_code_hash")),
     )
     op.create_table(
+        "campus_plan",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.Column("north", sa.Double(), nullable=True),
+        sa.Column("south", sa.Double(), nullable=True),
+        sa.Column("east", sa.Double(), nullable=True),
+        sa.Column("west", sa.Double(), nullable=True),
+        sa.CheckConstraint(
+            "north > south AND east > west", name=op.f("ck_campus_plan_ordered_bounds")
+        ),
+        sa.CheckConstraint(
+            "num_nulls(north, south, east, west) IN (0, 4)",
+            name=op.f("ck_campus_plan_complete_bounds"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id", "school_id"],
+            ["stored_image.id", "stored_image.school_id"],
+            name=op.f("fk_campus_plan_image_id_school_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["school.id"], name=op.f("fk_campus_plan_school_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campus_plan")),
+        sa.UniqueConstraint("school_id", name=op.f("uq_campus_plan_school_id")),
+    )
+    op.create_table(
         "cover_upload",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -919,6 +946,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_event_category_id"), table_name="event")
     op.drop_table("event")
     op.drop_table("cover_upload")
+    op.drop_table("campus_plan")
     op.drop_table("authorization_code")
     op.drop_index(op.f("ix_auth_session_user_id"), table_name="auth_session")
     op.drop_table("auth_session")

@@ -1,0 +1,14 @@
+interface TextRules {
+  validate: (text: string) => string | true;
+}
+
+/** Counts code points after trimming, as the server does. `requiredMessage` rejects blank text. */
+export function createTextRules(maxLength: number, requiredMessage?: string): TextRules {
+  return {
+    validate(text) {
+      const characterCount = Array.from(text.trim()).length;
+      if (characterCount === 0) return requiredMessage ?? true;
+      return characterCount <= maxLength || `Use ${maxLength} characters or fewer.`;
+    },
+  };
+}
