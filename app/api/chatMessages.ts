@@ -11,7 +11,7 @@ import {
   createHistory,
   type ChatHistory,
   type ChatMessage,
-} from '@/lib/chatHistory';
+} from './chatHistory';
 
 import { api } from './client';
 import { hasFeature, useCurrentUser } from './currentUser';

@@ -7,7 +7,7 @@ import { EventThumbnail } from '@/components/event/EventThumbnail';
 import { Badge } from '@/components/feedback/Badge';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/text/Text';
-import type { ChatMessage } from '@/lib/chatHistory';
+import type { ChatMessage } from '@/api/chatHistory';
 import { formatInZone, formatTime, getRelativeDayName } from '@/lib/schoolTime';
 import { useIsLargeText } from '@/theme/fontScale';
 

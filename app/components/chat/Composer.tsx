@@ -10,7 +10,7 @@ import { TextInput } from '@/components/inputs/TextInput';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Text } from '@/components/text/Text';
 import { useDeviceServices } from '@/device';
-import { countCodePoints, MAX_MESSAGE_CODE_POINTS } from '@/lib/chatHistory';
+import { countCodePoints, MAX_MESSAGE_CODE_POINTS } from '@/api/chatHistory';
 import { setChatDraft, useChatDraftStore } from '@/stores/chatDrafts';
 import { enqueueMessage } from '@/stores/chatOutbox';
 

@@ -9,7 +9,7 @@ import { useIsOnline } from '@/api/online';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryState } from '@/components/feedback/QueryState';
-import { listDisplayedMessages, type ChatHistory, type ChatMessage } from '@/lib/chatHistory';
+import { listDisplayedMessages, type ChatHistory, type ChatMessage } from '@/api/chatHistory';
 import { useOutboxStore } from '@/stores/chatOutbox';
 
 import { ConversationSkeleton } from './ConversationSkeleton';

@@ -13,7 +13,7 @@ import { useState, type ReactElement } from 'react';
 import type { ChannelDetail } from '@/api/channels';
 import { isStaff, useCurrentUser } from '@/api/currentUser';
 import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
-import type { ChatMessage } from '@/lib/chatHistory';
+import type { ChatMessage } from '@/api/chatHistory';
 
 import { formatMessagePreview, REPORT_REASON_LABELS } from './chatLabels';
 import { useModerationActions } from './useModerationActions';

@@ -7,7 +7,7 @@ import { useOlderMessagesMutation } from '@/api/chatMessages';
 import { useTimeZone } from '@/api/useTimeZone';
 import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
-import type { ChatMessage } from '@/lib/chatHistory';
+import type { ChatMessage } from '@/api/chatHistory';
 import { formatDay, getDateKey } from '@/lib/schoolTime';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import type { OutboxEntry } from '@/stores/chatOutbox';

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { StatusPill } from '@/components/feedback/StatusPill';
 import { Avatar } from '@/components/layout/Avatar';
 import { Text } from '@/components/text/Text';
-import type { ChatMessage } from '@/lib/chatHistory';
+import type { ChatMessage } from '@/api/chatHistory';
 import { formatTime } from '@/lib/schoolTime';
 import { useIsLargeText } from '@/theme/fontScale';
 

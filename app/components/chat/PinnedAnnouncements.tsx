@@ -8,7 +8,7 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/icons/Icon';
 import { Sheet } from '@/components/layout/Sheet';
 import { Text } from '@/components/text/Text';
-import type { ChatMessage } from '@/lib/chatHistory';
+import type { ChatMessage } from '@/api/chatHistory';
 import { formatDayAndTime } from '@/lib/schoolTime';
 import { useIsLargeText } from '@/theme/fontScale';
 

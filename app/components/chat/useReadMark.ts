@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { markChannelRead } from '@/api/channels';
 import { hasFeature, useCurrentUser } from '@/api/currentUser';
-import type { ChatHistory } from '@/lib/chatHistory';
+import type { ChatHistory } from '@/api/chatHistory';
 
 export const READ_MARK_INTERVAL_MS = 3_000;
 

@@ -19,7 +19,7 @@ import { useReadMark } from '@/components/chat/useReadMark';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { useRefetchOnFocus } from '@/components/navigation/useRefetchOnFocus';
-import { listPinnedAnnouncements, type ChatMessage } from '@/lib/chatHistory';
+import { listPinnedAnnouncements, type ChatMessage } from '@/api/chatHistory';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 

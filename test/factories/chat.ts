@@ -1,0 +1,40 @@
+import type { ChannelDetail } from '@/api/channels';
+import type { ChatMessage } from '@/api/chatHistory';
+
+import { buildEvent, NOW } from './events';
+
+export const CHANNEL_ID = 'event-1';
+
+/** Another student's message, whose ID and text follow from `postedSequence`. */
+export function buildMessage(postedSequence: number, overrides: Partial<ChatMessage> = {}) {
+  return {
+    id: `message-${postedSequence}`,
+    channelId: CHANNEL_ID,
+    authorId: 'user-liam',
+    authorName: 'Liam C.',
+    isAuthorStaff: false,
+    text: `Text ${postedSequence}`,
+    sentAt: NOW.toISOString(),
+    isAnnouncement: false,
+    state: 'visible',
+    sequence: postedSequence,
+    postedSequence,
+    clientMessageId: null,
+    ...overrides,
+  } satisfies ChatMessage;
+}
+
+export function buildMessagePage(items: ChatMessage[], nextCursor: string | null = null) {
+  return { items, nextCursor, lastSequence: Math.max(0, ...items.map((item) => item.sequence)) };
+}
+
+export function buildChannel(overrides: Partial<ChannelDetail> = {}): ChannelDetail {
+  return {
+    id: CHANNEL_ID,
+    event: buildEvent(),
+    readOnlyReason: null,
+    announcements: [],
+    mutedUsers: [],
+    ...overrides,
+  };
+}
