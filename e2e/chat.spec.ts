@@ -2,7 +2,10 @@ import { expect, getPushes, setOffline, test } from './support';
 import { createChannel, postMessage, sendMessage } from './support/chat';
 import { registerUser } from './support/events';
 
-test('an announcement is pinned and pushed to a registered user', async ({ createUser, openApp }) => {
+test('an announcement is pinned and pushed to a registered user', async ({
+  createUser,
+  openApp,
+}) => {
   const { staff, student, path } = await createChannel(createUser);
   const studentPage = await openApp(student, { path });
   const staffPage = await openApp(staff, { path });
@@ -18,7 +21,10 @@ test('an announcement is pinned and pushed to a registered user', async ({ creat
     .toMatchObject([{ body: 'Doors open at 15:10.' }]);
 });
 
-test('a question raises the badge, and its answer arrives live', async ({ createUser, openApp }) => {
+test('a question raises the badge, and its answer arrives live', async ({
+  createUser,
+  openApp,
+}) => {
   const { staff, student, path } = await createChannel(createUser);
   const staffPage = await openApp(staff, { path: '/chat' });
   const studentPage = await openApp(student, { path });
@@ -33,7 +39,11 @@ test('a question raises the badge, and its answer arrives live', async ({ create
   await expect(staffPage.getByRole('tab', { name: 'Chat', exact: true })).toBeVisible();
 });
 
-test('going offline and restarting loses and repeats nothing', async ({ createUser, openApp, page }) => {
+test('going offline and restarting loses and repeats nothing', async ({
+  createUser,
+  openApp,
+  page,
+}) => {
   const { staff, student, event, path } = await createChannel(createUser);
   const studentPage = await openApp(student, { path });
   await expect(studentPage.getByText('No messages yet')).toBeVisible();
@@ -50,7 +60,11 @@ test('going offline and restarting loses and repeats nothing', async ({ createUs
   await expect(studentPage.getByText('Written offline', { exact: true })).toHaveCount(1);
 });
 
-test('a long history opens at its end, follows it, and pages backwards', async ({ createUser, openApp, page }) => {
+test('a long history opens at its end, follows it, and pages backwards', async ({
+  createUser,
+  openApp,
+  page,
+}) => {
   const { staff, student, event, path } = await createChannel(createUser);
   const authors = [staff, student, await createUser({ role: 'staff' })];
   for (let index = 0; index < 60; index++) {
@@ -91,7 +105,10 @@ test('staff mute and hide from a report', async ({ createUser, openApp }) => {
   await expect(authorPage.getByText(/^Staff have muted you/)).toBeVisible();
 });
 
-test('the composer follows the waitlist, a promotion and a cancellation', async ({ createUser, openApp }) => {
+test('the composer follows the waitlist, a promotion and a cancellation', async ({
+  createUser,
+  openApp,
+}) => {
   const { staff, student, event, path } = await createChannel(createUser, { capacity: 1 });
   const reader = await createUser({ name: 'Liam Chen' });
   const page = await openApp(reader, { path });

@@ -34,7 +34,10 @@ async function captureWithText(page: Page, text: string | RegExp, name: string) 
 
 test('as a student', async ({ createUser, openApp, page: blankPage }) => {
   const { staff, student } = await createConversation(createUser, blankPage);
-  const otherEvent = await createPublishedEvent(staff, { title: LONG_TITLE, categoryName: 'Workshop' });
+  const otherEvent = await createPublishedEvent(staff, {
+    title: LONG_TITLE,
+    categoryName: 'Workshop',
+  });
   await registerUser(student, otherEvent.id);
   const page = await openApp(student, { path: '/chat' });
   await captureWithText(page, LONG_TITLE, 'chat-list');

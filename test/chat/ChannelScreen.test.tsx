@@ -58,7 +58,7 @@ test('with chat off, staff post announcements', async () => {
   const user = buildStaffUser({ school: buildSchool({ features: [] }) });
   const { getPostedFrames } = await renderChannel({ user });
 
-  sendMessage('Doors open');
+  await sendMessage('Doors open');
 
   expect(getPostedFrames()).toMatchObject([{ text: 'Doors open', isAnnouncement: true }]);
   expect(fakeApi.getRequests('get', '/channels/{channel_id}/messages')).toEqual([]);

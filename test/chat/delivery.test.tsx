@@ -22,8 +22,7 @@ function buildAcknowledgement(clientMessageId: string | undefined, text: string)
 
 test('a message shows at once, and once only after its acknowledgement', async () => {
   const { emitFrames, getPostedFrames } = await renderChannel();
-  sendMessage('Hello');
-  await advanceTime();
+  await sendMessage('Hello');
   expect(screen.getByText('Sending…')).toBeOnTheScreen();
 
   await emitFrames(buildAcknowledgement(getPostedFrames()[0]?.clientMessageId, 'Hello'));
@@ -34,8 +33,8 @@ test('a message shows at once, and once only after its acknowledgement', async (
 
 test('the second message waits for the first acknowledgement', async () => {
   const { emitFrames, getPostedFrames } = await renderChannel();
-  sendMessage('First');
-  sendMessage('Second');
+  await sendMessage('First');
+  await sendMessage('Second');
   expect(getPostedFrames()).toHaveLength(1);
 
   await emitFrames(buildAcknowledgement(getPostedFrames()[0]?.clientMessageId, 'First'));
@@ -45,7 +44,7 @@ test('the second message waits for the first acknowledgement', async () => {
 
 test('an unacknowledged message is repeated with the same ID', async () => {
   const { getPostedFrames } = await renderChannel();
-  sendMessage('Hello');
+  await sendMessage('Hello');
 
   await advanceTime(RESPONSE_TIMEOUT_MS);
 
@@ -54,7 +53,7 @@ test('an unacknowledged message is repeated with the same ID', async () => {
 
 test('a message is repeated when the database was unavailable', async () => {
   const { emitFrames, getPostedFrames } = await renderChannel();
-  sendMessage('Hello');
+  await sendMessage('Hello');
 
   await emitFrames({ ...getPostedFrames()[0], type: 'error', error: 'service_unavailable' });
   await advanceTime(UNAVAILABLE_RETRY_DELAY_MS);
@@ -65,8 +64,7 @@ test('a message is repeated when the database was unavailable', async () => {
 test('a message written offline is sent after a restart', async () => {
   await renderChannel();
   setOnline(false);
-  sendMessage('Hello');
-  await advanceTime();
+  await sendMessage('Hello');
   await terminateApp();
   setOnline(true);
 
@@ -77,7 +75,7 @@ test('a message written offline is sent after a restart', async () => {
 
 test('a refused message says why, and can be sent again', async () => {
   const { emitFrames, getPostedFrames } = await renderChannel();
-  sendMessage('Hello');
+  await sendMessage('Hello');
   await emitFrames({ ...getPostedFrames()[0], type: 'error', error: 'rate_limited' });
   expect(screen.getByText(/^Not sent. You’re sending messages too quickly/)).toBeOnTheScreen();
 

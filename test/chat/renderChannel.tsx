@@ -62,9 +62,10 @@ export async function renderChannel({
   return { ...rendered, getSocket, emitFrames, getPostedFrames };
 }
 
-export function sendMessage(text: string) {
+export async function sendMessage(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
   fireEvent.press(screen.getByRole('button', { name: /^Send( announcement)?$/ }));
+  await advanceTime();
 }
 
 export async function pressButton(name: string | RegExp) {
