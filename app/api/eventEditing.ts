@@ -1,25 +1,18 @@
-import {
-  skipToken,
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import type { PickedFile } from '@/device';
+import { useDeviceServices } from '@/device';
 import type { DateKey } from '@/lib/schoolTime';
 import { deleteEditorDraft } from '@/stores/editorDrafts';
 
 import { hasErrorCode } from './ApiError';
 import { api } from './client';
+import type { EventDetail } from './events';
 import { createUploadOptions } from './files';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { OFFLINE_QUERY } from './queryPersistence';
 import { saveEvent, type SaveRequest, type SaveResult } from './saveEvent';
 import type { Schemas } from './types';
 
-type EventDetail = Schemas['EventDetail'];
 type Mutation<Result, Variables> = UseMutationResult<Result, Error, Variables>;
 
 interface SeriesRequest {
@@ -42,26 +35,6 @@ function useEventMutation<Result, Variables>(
 
 function createParams(eventId: string): { path: { event_id: string } } {
   return { path: { event_id: eventId } };
-}
-
-export function useEventCountsQuery(): UseQueryResult<Schemas['EventCounts']> {
-  return useQuery({
-    queryKey: [...queryKeys.events, 'counts'],
-    queryFn: ({ signal }) => api.get('/events/counts', { signal }),
-    ...OFFLINE_QUERY,
-  });
-}
-
-export function useVenueClashesQuery(
-  body: Schemas['VenueClashSearch'],
-): UseQueryResult<Schemas['VenueClash'][]> {
-  return useQuery({
-    queryKey: [...queryKeys.venues, 'clashes', body],
-    queryFn:
-      body.bookings.length > 0
-        ? async ({ signal }) => (await api.post('/venue-clashes/search', { body, signal })).items
-        : skipToken,
-  });
 }
 
 export function useSaveEventMutation(): Mutation<SaveResult, SaveRequest> {
@@ -117,8 +90,13 @@ export function useCreateSeriesMutation(
   });
 }
 
-export function useUploadCoverMutation(): Mutation<Schemas['UploadedCover'], PickedFile> {
+/** Opens the photo picker and uploads the choice. `onUploaded` also runs after an unmount. */
+export function usePickCoverMutation(onUploaded: (imageId: string) => void): Mutation<void, void> {
+  const { files } = useDeviceServices();
   return useMutation({
-    mutationFn: (file) => api.post('/event-covers', createUploadOptions(file)),
+    mutationFn: async () => {
+      const file = await files.pickImage();
+      if (file) onUploaded((await api.post('/event-covers', createUploadOptions(file))).imageId);
+    },
   });
 }

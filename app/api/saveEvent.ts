@@ -1,12 +1,10 @@
-import { findChangedFields, mergeEventForms } from '@/lib/organize/formChanges';
-import type { EditorDraft } from '@/stores/editorDrafts';
+import { mergeEventForms } from '@/lib/organize/formChanges';
+import { hasUnsavedInput, type EditorDraft } from '@/stores/editorDrafts';
 
 import { hasErrorCode } from './ApiError';
 import { api } from './client';
 import { createChangesBody, createEventBody, createEventForm } from './eventFormMapping';
-import type { Schemas } from './types';
-
-type EventDetail = Schemas['EventDetail'];
+import type { EventDetail } from './events';
 
 export interface SaveRequest {
   draft: EditorDraft;
@@ -31,17 +29,13 @@ export function rebaseDraft(draft: EditorDraft, event: EventDetail, timeZone: st
   };
 }
 
-function hasChanges({ base, form }: EditorDraft): boolean {
-  return base === null || findChangedFields(base.form, form).length > 0;
-}
-
 async function createEvent(request: SaveRequest): Promise<SaveResult> {
   const { draft, timeZone } = request;
   const body = { ...createEventBody(draft.form, timeZone), id: draft.eventId };
   const event = await api.post('/events', { body });
   // A retry returns the event as the first attempt created it, without the input added since.
   const rebasedDraft = rebaseDraft(draft, event, timeZone);
-  if (!hasChanges(rebasedDraft)) return { event, hasConflict: false };
+  if (!hasUnsavedInput(rebasedDraft)) return { event, hasConflict: false };
   return saveEvent({ ...request, draft: rebasedDraft });
 }
 
@@ -62,6 +56,6 @@ export async function saveEvent(request: SaveRequest): Promise<SaveResult> {
     if (!hasErrorCode(error, 'version_conflict')) throw error;
     // The newer version may be this draft's own earlier save.
     const event = await api.get('/events/{event_id}', { params });
-    return { event, hasConflict: hasChanges(rebaseDraft(draft, event, timeZone)) };
+    return { event, hasConflict: hasUnsavedInput(rebaseDraft(draft, event, timeZone)) };
   }
 }

@@ -3,7 +3,8 @@ import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { EventForm } from '@/lib/organize/eventForm';
+import { EMPTY_EVENT_FORM, type EventForm } from '@/lib/organize/eventForm';
+import { findChangedFields } from '@/lib/organize/formChanges';
 import type { StepName } from '@/lib/organize/steps';
 
 import { subscribeToSessionEnd } from './auth';
@@ -33,6 +34,10 @@ export const useEditorDraftsStore = create<EditorDraftsState>()(
 export function useAreEditorDraftsRestored(): boolean {
   const { onFinishHydration, hasHydrated } = useEditorDraftsStore.persist;
   return useSyncExternalStore(onFinishHydration, hasHydrated);
+}
+
+export function hasUnsavedInput({ base, form }: EditorDraft): boolean {
+  return findChangedFields(base?.form ?? EMPTY_EVENT_FORM, form).length > 0;
 }
 
 export function getEditorDraft(eventId: string): EditorDraft | undefined {

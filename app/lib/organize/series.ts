@@ -2,12 +2,14 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { DateKey } from '../schoolTime';
+import { addDaysToDateKey, type DateKey } from '../schoolTime';
+
+export const DAYS_PER_WEEK = 7;
 
 /** In display order. `dayIndex` is the value of `Date.getDay()`. */
 export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].map((label, index) => ({
   label,
-  dayIndex: (index + 1) % 7,
+  dayIndex: (index + 1) % DAYS_PER_WEEK,
 }));
 
 export function getDayIndex(date: DateKey): number {
@@ -15,7 +17,7 @@ export function getDayIndex(date: DateKey): number {
 }
 
 /** `Mon 15 March 2027` */
-export function formatSeriesDate(date: DateKey): string {
+export function formatDateKey(date: DateKey): string {
   return format(parseISO(date), 'EEE d MMMM yyyy');
 }
 
@@ -31,4 +33,12 @@ export function listWeeklyDates(
     if (date > lastDate) return dates;
     if (dayIndexes.includes(day.getDay())) dates.push(date);
   }
+}
+
+/** Returns the first date after both `eventDate` and `today` that has the event's weekday. */
+export function getNextWeeklyDate(eventDate: DateKey, today: DateKey): DateKey {
+  const latestDate = eventDate > today ? eventDate : today;
+  const dayCount =
+    (getDayIndex(eventDate) - getDayIndex(latestDate) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addDaysToDateKey(latestDate, dayCount || DAYS_PER_WEEK);
 }

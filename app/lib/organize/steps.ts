@@ -37,3 +37,7 @@ export function formatFieldList(fieldNames: readonly string[]): string {
   const labels = fields.map((field) => FIELDS[field].label);
   return [labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(' and ');
 }
+
+export function getAdjacentStep(stepName: StepName, offset: 1 | -1): StepName | undefined {
+  return STEP_NAMES[STEP_NAMES.indexOf(stepName) + offset];
+}

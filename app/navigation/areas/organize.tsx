@@ -1,4 +1,11 @@
+import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
+
+import { isStaff } from '@/api/currentUser';
+import { EventEditorScreen } from '@/screens/organize/EventEditorScreen';
+import { OrganizeScreen } from '@/screens/organize/OrganizeScreen';
+
 import type { Area } from '../Area';
+import { Stack } from '../Stack';
 
 export type OrganizeTabParamList = {
   Organize: undefined;
@@ -9,5 +16,15 @@ export type OrganizeParamList = {
 };
 
 export const organizeArea: Area<OrganizeParamList> = {
+  tab: {
+    name: 'Organize',
+    path: 'organize',
+    label: 'Organize',
+    icon: ClipboardTextIcon,
+    component: OrganizeScreen,
+    isVisible: isStaff,
+  },
+  renderScreens: (user) =>
+    isStaff(user) && <Stack.Screen name="EventEditor" component={EventEditorScreen} />,
   paths: { EventEditor: 'event-editor/:eventId?' },
 };

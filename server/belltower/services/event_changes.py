@@ -13,7 +13,6 @@ from belltower.database import db_session
 from belltower.errors import ConflictError
 from belltower.models.enums import NotificationKind
 from belltower.models.event import Event
-from belltower.models.event_session import EventSession
 from belltower.models.registration import Registration, RegistrationStatus
 from belltower.services.event_sessions import SessionValues
 from belltower.services.notifications import notify_users
@@ -55,8 +54,7 @@ def find_schedule_change(
     is_venue_changed = before.list_venue_ids(session_ids) != after.list_venue_ids(session_ids)
     if before.list_times(session_ids) == after.list_times(session_ids):
         return ScheduleChange.VENUE if is_venue_changed else None
-    chosen_sessions = [EventSession(**vars(after.sessions[id_])) for id_ in session_ids]
-    if find_overlapping_sessions(chosen_sessions):
+    if find_overlapping_sessions([after.sessions[session_id] for session_id in session_ids]):
         return ScheduleChange.SESSIONS_OVERLAP
     return ScheduleChange.TIME_AND_VENUE if is_venue_changed else ScheduleChange.TIME
 

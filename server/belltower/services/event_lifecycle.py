@@ -13,6 +13,7 @@ from belltower.models.event_session import EventSession
 from belltower.models.registration import Registration, RegistrationStatus
 from belltower.models.user import User
 from belltower.schemas.events import EventDetail, EventPage
+from belltower.services.certificate_revocation import revoke_ineligible_certificates
 from belltower.services.event_overview import summarize_events
 from belltower.services.event_queries import get_event_detail
 from belltower.services.event_rules import require_complete_event, require_editable_event
@@ -80,11 +81,15 @@ def _publish_locked_event(event: Event) -> None:
 
 
 def _cancel_registrations(event: Event) -> None:
-    db_session.execute(
+    registration_ids = db_session.scalars(
         update(Registration)
-        .where(Registration.event_id == event.id)
+        .where(
+            Registration.event_id == event.id, Registration.status != RegistrationStatus.CANCELLED
+        )
         .values(status=RegistrationStatus.CANCELLED, needs_session_choice=False)
-    )
+        .returning(Registration.id)
+    ).all()
+    revoke_ineligible_certificates(registration_ids)
     db_session.execute(
         update(EventSession).where(EventSession.event_id == event.id).values(taken_seat_count=0)
     )

@@ -1,5 +1,6 @@
 import pytest
 
+from belltower.models.certificate import Certificate
 from belltower.models.event_session import EventSession
 from tests.support.assertions import assert_seat_invariants, get_error
 
@@ -73,6 +74,16 @@ def test_cancel_event_twice_sends_the_reason_once(factory, staff_client, push_se
 
     pushes = [(push.user_id, push.body) for push in push_sender.pushes]
     assert pushes == [(registration.user_id, "Snow")]
+
+
+def test_cancel_event_revokes_its_certificates(factory, store, staff_client):
+    event = factory.create_event(certificate_type="participation")
+    factory.create_registration(event, status="checked_in")
+    assert staff_client.post(f"/events/{event.id}/certificates").json["issuedCount"] == 1
+
+    staff_client.post(f"/events/{event.id}/cancel")
+
+    assert store.count_rows(Certificate) == 0
 
 
 def test_cancel_event_needs_no_body(factory, staff_client):

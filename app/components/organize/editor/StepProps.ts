@@ -1,0 +1,14 @@
+import type { EventDetail } from '@/api/events';
+import type { EventForm } from '@/lib/organize/eventForm';
+import type { StepName } from '@/lib/organize/steps';
+import type { FormErrors } from '@/lib/organize/validation';
+
+export interface StepProps {
+  eventId: string;
+  /** The server's copy, which a new event lacks. */
+  event: EventDetail | undefined;
+  form: EventForm;
+  errors: FormErrors<EventForm>;
+  onChange: (changes: Partial<EventForm>) => void;
+  onOpenStep: (stepName: StepName) => void;
+}
