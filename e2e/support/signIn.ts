@@ -19,3 +19,10 @@ export async function signInThroughProvider(page: Page, schoolName: string, logi
   const providerPage = await openProviderPage(page);
   await providerPage.getByRole('button', { name: loginName }).click();
 }
+
+/** Starts on Profile and ends on Sign-in. */
+export async function signOut(page: Page) {
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('heading', { name: 'Belltower' }).waitFor();
+}
