@@ -175,3 +175,17 @@ test('the CSV follows the status filter and opens the share sheet', async () => 
     expect.objectContaining({ path: `/events/${TICKET.eventId}/attendees.csv?status=checked_in` }),
   );
 });
+
+test.each([
+  ['participation', 1],
+  ['none', 0],
+] as const)(
+  'an event with certificate type %s has %i issue button',
+  async (certificateType, expectedCount) => {
+    await renderAttendees(buildRoster({ event: buildRosterEvent({ certificateType }) }));
+
+    expect(screen.queryAllByRole('button', { name: 'Issue certificates' })).toHaveLength(
+      expectedCount,
+    );
+  },
+);

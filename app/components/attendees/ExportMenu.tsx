@@ -1,5 +1,6 @@
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { FileCsvIcon } from 'phosphor-react-native/src/icons/FileCsv';
+import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,6 +13,7 @@ import { describeStatus } from '@/components/checkin/AttendeeStatusPill';
 import { Spinner } from '@/components/feedback/Spinner';
 import { useToast } from '@/components/feedback/useToast';
 import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
+import { PrintoutSheet } from '@/components/printouts/PrintoutSheet';
 
 interface ExportMenuProps {
   event: RosterEvent;
@@ -22,23 +24,22 @@ export function ExportMenu({ event, statusFilter }: ExportMenuProps): ReactEleme
   const showToast = useToast();
   const shareFile = useShareFileMutation();
   const [isOpen, setIsOpen] = useState(false);
+  const [isPrintoutSheetOpen, setIsPrintoutSheetOpen] = useState(false);
   const [isExporting, setIsExporting] = useState(false);
 
-  function startExport(share: () => Promise<unknown>): void {
-    setIsExporting(true);
-    // The file should include this phone's queued check-ins.
-    syncScanQueue()
-      .then(share)
-      .catch((error) => showToast(getErrorMessage(error), 'danger'))
-      .finally(() => setIsExporting(false));
-  }
-
-  const shareCsv = (): Promise<void> =>
-    shareFile.mutateAsync({
+  function exportCsv(): void {
+    const file = {
       path: `/events/${event.id}/attendees.csv${statusFilter ? `?status=${statusFilter}` : ''}`,
       fileName: `${event.title} attendees.csv`,
       mimeType: 'text/csv',
-    });
+    };
+    setIsExporting(true);
+    // The file should include this phone's queued check-ins.
+    syncScanQueue()
+      .then(() => shareFile.mutateAsync(file))
+      .catch((error) => showToast(getErrorMessage(error), 'danger'))
+      .finally(() => setIsExporting(false));
+  }
 
   const actions: SheetAction[] = [
     {
@@ -47,7 +48,13 @@ export function ExportMenu({ event, statusFilter }: ExportMenuProps): ReactEleme
         ? `Only “${describeStatus(statusFilter)}”`
         : 'Everyone, with their status',
       icon: FileCsvIcon,
-      onPress: () => startExport(shareCsv),
+      onPress: exportCsv,
+    },
+    {
+      label: 'Print',
+      description: 'Attendee list, tickets and schedules',
+      icon: PrinterIcon,
+      onPress: () => setIsPrintoutSheetOpen(true),
     },
   ];
 
@@ -66,6 +73,11 @@ export function ExportMenu({ event, statusFilter }: ExportMenuProps): ReactEleme
         title="Export and print"
         subtitle="These files contain names. Each export is logged."
         actions={actions}
+      />
+      <PrintoutSheet
+        eventId={event.id}
+        isOpen={isPrintoutSheetOpen}
+        onClose={() => setIsPrintoutSheetOpen(false)}
       />
     </>
   );

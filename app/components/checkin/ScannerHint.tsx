@@ -16,7 +16,7 @@ export function ScannerHint({ event }: { event: RosterEvent | undefined }): Reac
     ? { title: 'Point the camera at a ticket', detail: event?.title }
     : describeClosedWindow(event, timeZone);
   return (
-    <View className={`gap-0.5 rounded-sheet p-4 ${isOpen ? 'bg-surface' : 'bg-warning-container'}`}>
+    <View className={`gap-0.5 rounded-sheet p-4 ${isOpen ? 'bg-track' : 'bg-warning-container'}`}>
       <Text variant="cardTitle" tone={isOpen ? 'default' : 'warning'} className="text-center">
         {title}
       </Text>

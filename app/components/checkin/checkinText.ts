@@ -1,6 +1,6 @@
 import { getCheckinOpeningMs, getCheckinPhase } from '@/lib/checkin/checkinWindow';
 import { ROLE_LABELS } from '@/lib/roleLabels';
-import { formatDayAndTime, formatTime } from '@/lib/schoolTime';
+import { formatDay, formatTime, getRelativeDayName } from '@/lib/schoolTime';
 import { getServerTimeMs } from '@/stores/serverClock';
 
 import { countSeatHolders, type Attendee, type RosterEvent, type StatusCounts } from './attendance';
@@ -41,8 +41,14 @@ export function describeClosedWindow(event: RosterEvent | undefined, timeZone: s
     return { title: 'Event cancelled', detail: 'Its tickets are no longer valid.' };
   }
   if (phase === 'upcoming' && event?.startAt) {
-    const openingTime = formatDayAndTime(getCheckinOpeningMs(event.startAt), timeZone);
-    return { title: 'Check-in isn’t open yet', detail: `Opens: ${openingTime}` };
+    const openingMs = getCheckinOpeningMs(event.startAt);
+    const day =
+      getRelativeDayName(openingMs, timeZone)?.toLowerCase() ??
+      `on ${formatDay(openingMs, timeZone)}`;
+    return {
+      title: 'Check-in isn’t open yet',
+      detail: `It opens ${day} at ${formatTime(openingMs, timeZone)}.`,
+    };
   }
   if (phase === 'closed') {
     return { title: 'Check-in has closed', detail: 'You can still correct the attendee list.' };

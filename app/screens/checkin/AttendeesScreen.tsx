@@ -1,20 +1,29 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { hasFeature, useCurrentUser } from '@/api/currentUser';
 import { AttendeeBrowser } from '@/components/attendees/AttendeeBrowser';
+import { AttendeesSkeleton } from '@/components/attendees/AttendeesSkeleton';
 import { ExportMenu } from '@/components/attendees/ExportMenu';
+import { IssueCertificatesButton } from '@/components/certificates/IssueCertificatesButton';
 import type { RegistrationStatus } from '@/components/checkin/attendance';
 import { useAttendance } from '@/components/checkin/useAttendance';
-import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { QueryState } from '@/components/feedback/QueryState';
+import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 
 export function AttendeesScreen({ route }: StaticScreenProps<{ eventId: string }>): ReactElement {
   const navigation = useNavigation();
+  const user = useCurrentUser();
   const attendance = useAttendance(route.params.eventId);
   const [statusFilter, setStatusFilter] = useState<RegistrationStatus | null>(null);
   const event = attendance.rosterQuery.data?.event;
+  const hasCertificates =
+    hasFeature(user, 'certificates') &&
+    event &&
+    event.certificateType !== 'none' &&
+    (event.status === 'published' || event.status === 'completed');
 
   return (
     <Screen>
@@ -25,7 +34,7 @@ export function AttendeesScreen({ route }: StaticScreenProps<{ eventId: string }
       />
       <QueryState
         query={attendance.rosterQuery}
-        skeleton={<ListSkeleton variant="rows" />}
+        skeleton={<AttendeesSkeleton />}
         errorTitle="Couldn’t load the attendees"
       >
         {(roster) => (
@@ -37,6 +46,15 @@ export function AttendeesScreen({ route }: StaticScreenProps<{ eventId: string }
           />
         )}
       </QueryState>
+      {hasCertificates && (
+        <BottomBar>
+          <IssueCertificatesButton
+            eventId={event.id}
+            size="medium"
+            variant={event.status === 'completed' ? 'primary' : 'secondary'}
+          />
+        </BottomBar>
+      )}
     </Screen>
   );
 }
