@@ -4,6 +4,7 @@ import { CurrentUserContext, useCurrentUserQuery, type CurrentUser } from '@/api
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { getAccessToken, useAuthStore } from '@/stores/auth';
 import { usePreferencesStore } from '@/stores/preferences';
+import { enqueueScan } from '@/stores/scanQueue';
 import { buildDeletionRequest } from '@test/factories/deletionRequests';
 import { buildPage } from '@test/factories/pages';
 import { buildSchool, buildStaffUser, buildUser } from '@test/factories/users';
@@ -150,6 +151,17 @@ test('sign-out revokes the token on the server', async () => {
 
   await waitFor(() => expect(fakeApi.getRequests('post', '/auth/sign-out')).toHaveLength(1));
   expect(fakeApi.getRequests('post', '/auth/sign-out')[0]?.authorization).toContain(ACCESS_TOKEN);
+});
+
+test('sign-out warns about unsynced scans', async () => {
+  const staff = buildStaffUser();
+  await renderProfile(staff);
+  const scan = { id: 'scan-1', eventId: 'event-1', registrationId: 'registration-1' };
+  await act(() => enqueueScan(staff.id, { ...scan, scannedAt: new Date().toISOString() }));
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/1 scan hasn’t synced yet/)).toBeOnTheScreen();
 });
 
 test('sign-out works offline', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '@/api/queryClient';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { getAccessToken, useAuthStore } from '@/stores/auth';
 import { buildPage } from '@test/factories/pages';
@@ -15,9 +16,14 @@ function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-function renderWithSchools(schools: (typeof NORTHFIELD)[], device = createFakeDeviceServices()) {
+async function renderWithSchools(
+  schools: (typeof NORTHFIELD)[],
+  device = createFakeDeviceServices(),
+) {
   fakeApi.respond('get', '/schools', buildPage(schools));
-  return renderScreen(<SignInScreen />, { user: null, device });
+  const result = await renderScreen(<SignInScreen />, { user: null, device });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  return result;
 }
 
 async function renderWithSelectedSchool() {

@@ -33,7 +33,9 @@ export function DeletionRequestCard({
         {!isLargeText && <Avatar name={request.name} />}
         <View className="flex-1 gap-0.5">
           <StatusPill {...getDeadlineStatus(request)} />
-          <Text variant="cardTitle">{request.name}</Text>
+          <Text variant="cardTitle" className="max-w-full self-start">
+            {request.name}
+          </Text>
           {request.email ? (
             <Text variant="supporting" tone="secondary">
               {request.email}

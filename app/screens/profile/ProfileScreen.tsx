@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { isStaff, useCurrentUser, useCurrentUserQuery } from '@/api/currentUser';
 import { PageHeader } from '@/components/layout/PageHeader';
@@ -16,15 +17,17 @@ export function ProfileScreen(): ReactElement {
   const { refetch } = useCurrentUserQuery();
   return (
     <Screen>
-      <PageHeader overline="Your account" title="Profile" />
-      <ScrollContent onRefresh={refetch}>
-        <ProfileHeader />
-        {isStaff(user) && <StaffLinks />}
-        {user.isAdmin && <AdminLinks />}
-        <NotificationToggles />
-        <ThemePicker />
-        <PersonalDataSection />
-        <SignOutButton />
+      <ScrollContent onRefresh={refetch} className="gap-2">
+        <PageHeader overline="Your account" title="Profile" />
+        <View className="gap-6 px-page">
+          <ProfileHeader />
+          {isStaff(user) && <StaffLinks />}
+          {user.isAdmin && <AdminLinks />}
+          <NotificationToggles />
+          <ThemePicker />
+          <PersonalDataSection />
+          <SignOutButton />
+        </View>
       </ScrollContent>
     </Screen>
   );

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import uuid4
 
 import pytest
@@ -6,6 +7,7 @@ import requests
 from belltower.database import get_engines
 from belltower.models.authorization_code import AuthorizationCode
 from belltower.models.user import User
+from belltower.services import school_sign_in
 from belltower.services.oidc_client import list_issuer_spellings
 from dev.logins import STUDENT_LOGIN, TEST_LOGINS
 from tests.support.assertions import get_error
@@ -121,6 +123,14 @@ def test_invalid_id_token_issues_no_code(flow, claims):
     query = flow.call_back(flow.choose_account(build_google_claims(**claims)))
 
     assert query["error"] == "sign_in_failed"
+
+
+def test_rate_limited_sign_in_returns_to_the_app(flow, monkeypatch):
+    limit = replace(school_sign_in.PROVIDER_CALL_LIMIT, max_attempt_count=1)
+    monkeypatch.setattr(school_sign_in, "PROVIDER_CALL_LIMIT", limit)
+    flow.authorize()
+
+    assert get_query(flow.authorize().location) == {"error": "rate_limited", "state": APP_STATE}
 
 
 def test_abandoned_attempts_do_not_grow_the_cookie(flow):
