@@ -1,0 +1,34 @@
+from typing import Literal
+
+from belltower.schemas.base import RequestModel, ResponseModel
+
+ImportChange = Literal["create", "update"]
+
+
+class ImportQuery(RequestModel):
+    dry_run: bool = False
+
+
+class ImportRowMessage(ResponseModel):
+    row_number: int
+    message: str
+
+
+class ImportSampleRow(ResponseModel):
+    row_number: int
+    change: ImportChange
+    name: str
+    detail: str
+
+
+class ImportResult(ResponseModel):
+    """With any error nothing is applied, and the three row counts are 0. Lists are truncated."""
+
+    created_count: int = 0
+    updated_count: int = 0
+    unchanged_count: int = 0
+    error_count: int = 0
+    errors: list[ImportRowMessage] = []
+    warning_count: int = 0
+    warnings: list[ImportRowMessage] = []
+    sample_rows: list[ImportSampleRow] = []
