@@ -1,5 +1,7 @@
 from typing import Literal
 
+from pydantic import Field
+
 from belltower.schemas.base import RequestModel, ResponseModel
 
 ImportChange = Literal["create", "update"]
@@ -28,7 +30,7 @@ class ImportResult(ResponseModel):
     updated_count: int = 0
     unchanged_count: int = 0
     error_count: int = 0
-    errors: list[ImportRowMessage] = []
+    errors: list[ImportRowMessage] = Field(default_factory=list)
     warning_count: int = 0
-    warnings: list[ImportRowMessage] = []
-    sample_rows: list[ImportSampleRow] = []
+    warnings: list[ImportRowMessage] = Field(default_factory=list)
+    sample_rows: list[ImportSampleRow] = Field(default_factory=list)
