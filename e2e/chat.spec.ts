@@ -96,7 +96,7 @@ test('staff mute and hide from a report', async ({ createUser, openApp }) => {
   await expect(readerPage.getByText(/^Reported\./)).toBeVisible();
 
   const staffPage = await openApp(staff, { path: '/message-reports' });
-  for (const name of ['Mute Maya Okafor', 'Mute in this chat', 'Hide', 'Hide message']) {
+  for (const name of ['Mute author', 'Mute in this chat', 'Hide', 'Hide message']) {
     await staffPage.getByRole('button', { name, exact: true }).click();
   }
 

@@ -46,7 +46,7 @@ test('as a student', async ({ createUser, openApp, page: blankPage }) => {
   await expect(page.getByRole('button', { name: /^Liam C\./ })).toBeInViewport();
   await captureScreen(page, 'chat-channel');
   await page.getByRole('button', { name: /^Pinned announcement/ }).click();
-  await captureWithText(page, 'Announcements', 'chat-announcements');
+  await captureWithText(page, /^Pinned$/, 'chat-announcements');
   await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: /^Liam C\./ }).click();
@@ -69,7 +69,7 @@ test('as staff', async ({ createUser, openApp, page: blankPage }) => {
   });
   const page = await openApp(staff, { path: '/message-reports' });
   await captureWithText(page, 'Inappropriate content', 'chat-reports');
-  for (const name of ['Mute Liam Chen', 'Mute in this chat', 'Hide', 'Hide message']) {
+  for (const name of ['Mute author', 'Mute in this chat', 'Hide', 'Hide message']) {
     await page.getByRole('button', { name, exact: true }).click();
   }
   await captureWithText(page, 'No open reports', 'chat-reports-empty');

@@ -77,7 +77,7 @@ test('a refused message says why, and can be sent again', async () => {
   const { emitFrames, getPostedFrames } = await renderChannel();
   await sendMessage('Hello');
   await emitFrames({ ...getPostedFrames()[0], type: 'error', error: 'rate_limited' });
-  expect(screen.getByText(/^Not sent. You’re sending messages too quickly/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Not sent. Too many messages/)).toBeOnTheScreen();
 
   await pressButton('Send again');
 

@@ -1,3 +1,4 @@
+import { JOIN_RETRY_DELAY_MS, subscribeToChannel } from '@/api/socket/channelSubscription';
 import {
   getBackoffDelayMs,
   HEARTBEAT_INTERVAL_MS,
@@ -79,4 +80,25 @@ test('a revoked session signs the user out', () => {
   getSocket().emitClose(4401);
 
   expect(getAccessToken()).toBeNull();
+});
+
+test('leaving a covered channel keeps the newer one joined', () => {
+  const leaveFirstChannel = subscribeToChannel('first');
+  const leaveSecondChannel = subscribeToChannel('second');
+
+  leaveFirstChannel();
+
+  expect(getSocket().sentFrames.at(-1)).toEqual({ type: 'join', channelId: 'second' });
+  leaveSecondChannel();
+});
+
+test('a join is repeated when the database was unavailable', () => {
+  const leaveChannel = subscribeToChannel('first');
+  const reference = { channelId: 'first', clientMessageId: null };
+
+  getSocket().emitFrames({ type: 'error', error: 'service_unavailable', ...reference });
+  jest.advanceTimersByTime(JOIN_RETRY_DELAY_MS);
+
+  expect(getSocket().sentFrames).toHaveLength(2);
+  leaveChannel();
 });

@@ -2,6 +2,8 @@ import { socketClient } from './client';
 
 export const JOIN_RETRY_DELAY_MS = 2_000;
 
+let latestChannelId: string | undefined;
+
 /** Joins the channel, also after each reconnection, until the returned function is called. */
 export function subscribeToChannel(channelId: string): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -19,11 +21,13 @@ export function subscribeToChannel(channelId: string): () => void {
       retryTimer = setTimeout(joinChannel, JOIN_RETRY_DELAY_MS);
     }
   });
+  latestChannelId = channelId;
   joinChannel();
   return () => {
     clearTimeout(retryTimer);
     unsubscribeFromOpen();
     unsubscribeFromFrames();
-    socketClient.sendFrame({ type: 'leave' });
+    // A channel that opens on top joins before the covered one leaves, and must stay joined.
+    if (latestChannelId === channelId) socketClient.sendFrame({ type: 'leave' });
   };
 }

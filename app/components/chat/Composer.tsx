@@ -13,6 +13,7 @@ import { useDeviceServices } from '@/device';
 import { countCodePoints, MAX_MESSAGE_CODE_POINTS } from '@/api/chatHistory';
 import { setChatDraft, useChatDraftStore } from '@/stores/chatDrafts';
 import { enqueueMessage } from '@/stores/chatOutbox';
+import { useIsLargeText } from '@/theme/fontScale';
 
 const COUNTER_THRESHOLD_CODE_POINTS = 1800;
 /** A longer text scrolls inside the field. */
@@ -26,6 +27,7 @@ function getPlaceholder(isStaffUser: boolean, isAnnouncement: boolean): string {
 export function Composer({ channelId }: { channelId: string }): ReactElement {
   const user = useCurrentUser();
   const { createUuid } = useDeviceServices();
+  const isLargeText = useIsLargeText();
   const draft = useChatDraftStore((drafts) => drafts[channelId] ?? '');
   const [isAnnouncementSelected, setIsAnnouncementSelected] = useState(false);
   const hasChat = hasFeature(user, 'chat');
@@ -66,7 +68,7 @@ export function Composer({ channelId }: { channelId: string }): ReactElement {
             <TextInput
               multiline
               aria-label="Message"
-              placeholder={getPlaceholder(isStaff(user), isAnnouncement)}
+              placeholder={isLargeText ? 'Message' : getPlaceholder(isStaff(user), isAnnouncement)}
               value={draft}
               onChangeText={(value) => setChatDraft(channelId, value)}
               numberOfLines={draft === '' ? 1 : undefined}

@@ -4,7 +4,7 @@ import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 
 export function ConversationSkeleton(): ReactElement {
   return (
-    <Skeleton className="gap-5 pt-3">
+    <Skeleton className="gap-5 px-page pt-3">
       <SkeletonBlock className="h-14 w-3/4" />
       <SkeletonBlock className="h-10 w-1/2" />
       <SkeletonBlock className="h-14 w-2/3 self-end" />

@@ -46,7 +46,7 @@ export function PinnedAnnouncements({
         </View>
         <Icon icon={CaretDownIcon} size="small" tone="secondary" />
       </Touchable>
-      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Announcements">
+      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Pinned">
         {announcements.map(({ id, text, authorName, sentAt }) => (
           <View key={id} accessible className="gap-1 rounded-card bg-primary-container p-3">
             <Text>{text}</Text>

@@ -52,29 +52,19 @@ export function ReportCard({ report }: { report: MessageReport }): ReactElement 
             onPress={() => hideMessage(message)}
           />
         )}
+        <Button {...buttonProps} label="Dismiss" variant="secondary" onPress={() => dismissReport(report)} />
+      </ButtonRow>
+      <View className="-my-2 flex-row flex-wrap justify-around">
         {authorId && authorName && !message.isAuthorStaff && !isAuthorMuted && (
           <Button
             {...buttonProps}
-            label="Mute"
-            accessibilityLabel={`Mute ${authorName}`}
-            variant="secondary"
+            label="Mute author"
+            variant="text"
             onPress={() => muteUser(channelId, { id: authorId, name: authorName })}
           />
         )}
-        <Button
-          {...buttonProps}
-          label="Dismiss"
-          variant="secondary"
-          onPress={() => dismissReport(report)}
-        />
-      </ButtonRow>
-      <Button
-        label="Open chat"
-        variant="text"
-        size="small"
-        className="-my-1"
-        onPress={() => navigation.navigate('Channel', { channelId })}
-      />
+        <Button label="Open chat" variant="text" size="medium" onPress={() => navigation.navigate('Channel', { channelId })} />
+      </View>
     </Card>
   );
 }

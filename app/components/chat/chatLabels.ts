@@ -15,7 +15,7 @@ export const READ_ONLY_MESSAGES: Record<ReadOnlyReason, string> = {
 /** By the error code of a refused message. */
 export const REFUSAL_MESSAGES: Record<string, string> = {
   ...READ_ONLY_MESSAGES,
-  rate_limited: 'You’re sending messages too quickly. Wait a minute.',
+  rate_limited: 'Too many messages. Wait a minute.',
   not_found: 'This chat is no longer available.',
 };
 

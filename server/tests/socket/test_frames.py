@@ -1,6 +1,8 @@
 import pytest
+from websocket import WebSocketConnectionClosedException
 
 from belltower.models.chat_message import ChatMessage
+from belltower.realtime.guarded_socket import MAX_RECEIVED_BYTES_PER_WINDOW
 
 
 def test_join_reports_why_the_user_cannot_post(connect_socket, student_client, event):
@@ -99,3 +101,16 @@ def test_oversized_frame_closes_the_socket(connect_socket, registered_client):
     socket.send_frame(type="message", text="a" * 66_000)
 
     assert socket.receive_close_code() == 1009
+
+
+def test_input_beyond_the_byte_limit_ends_the_connection(connect_socket, registered_client):
+    socket = connect_socket(registered_client)
+    padding = "a" * 60_000
+    for _ in range(MAX_RECEIVED_BYTES_PER_WINDOW // 60_100):
+        socket.send_frame(type="ping", padding=padding)
+        socket.receive_frame("pong")
+
+    socket.send_frame(type="ping", padding=padding)
+
+    with pytest.raises((WebSocketConnectionClosedException, ConnectionError)):
+        socket.receive_frame("pong")
