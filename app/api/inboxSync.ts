@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { DeviceServices, LocalNotification } from '@/device';
-import { createSerialQueue } from '@/device/expo/createSerialQueue';
+import { createSerialQueue } from '@/lib/createSerialQueue';
 import { addSeenPage, selectUnseenRows, type SeenNotifications } from '@/lib/seenNotifications';
 import { getAccessToken } from '@/stores/auth';
 

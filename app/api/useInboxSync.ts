@@ -8,18 +8,22 @@ import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { socketClient } from './socket/client';
 
-function reloadInboxOnSocketEvents(): () => void {
+function refreshOnSocketEvents(): () => void {
   let openCount = 0;
   const unsubscribeFromFrames = socketClient.subscribeToFrames((frame) => {
     if (frame.type === 'push') void reloadInbox();
+    // The school's features or the user's admin flag can have changed.
+    if (frame.type === 'refresh')
+      void queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
   });
   // The server keeps no frames for a device that is disconnected.
   const unsubscribeFromOpen = socketClient.subscribeToOpen(() => {
     void reloadInbox();
     openCount += 1;
     if (openCount === 1) return;
-    void queryClient.invalidateQueries({ queryKey: queryKeys.events });
-    void queryClient.invalidateQueries({ queryKey: queryKeys.registrations });
+    for (const queryKey of [queryKeys.currentUser, queryKeys.events, queryKeys.registrations]) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
   });
   return () => {
     unsubscribeFromFrames();
@@ -32,7 +36,7 @@ export function useInboxSync(): void {
   const device = useDeviceServices();
   const firstPage = useInboxQuery().data?.pages[0];
 
-  useEffect(() => reloadInboxOnSocketEvents(), []);
+  useEffect(() => refreshOnSocketEvents(), []);
 
   useEffect(() => {
     if (!firstPage) return;

@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import { NotificationToggles } from '@/components/notifications/NotificationToggles';
 import { buildStaffUser, buildUser } from '@test/factories/users';
@@ -65,5 +70,5 @@ test('granting the permission removes the notice', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Turn on alerts' }));
 
-  await waitFor(() => expect(screen.queryByText('Alerts are off on this phone')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Alerts are off on this phone'));
 });

@@ -81,3 +81,12 @@ test('the tap that launches the app opens its event', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Lantern Night' })).toBeOnTheScreen();
 });
+
+test('a refresh frame reloads the current user', async () => {
+  const device = await renderWithLoadedInbox();
+  const requestCount = fakeApi.getRequests('get', '/me').length;
+
+  await act(async () => device.sockets[0]?.emitFrames({ type: 'refresh' }));
+
+  await waitFor(() => expect(fakeApi.getRequests('get', '/me')).toHaveLength(requestCount + 1));
+});

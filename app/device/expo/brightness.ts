@@ -1,8 +1,9 @@
 import * as Brightness from 'expo-brightness';
 import { AppState, Platform } from 'react-native';
 
+import { createSerialQueue } from '@/lib/createSerialQueue';
+
 import type { BrightnessService } from '../interfaces/system';
-import { createSerialQueue } from './createSerialQueue';
 
 export function createBrightnessService(): BrightnessService {
   const enqueue = createSerialQueue();

@@ -1,13 +1,14 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { createSerialQueue } from '@/lib/createSerialQueue';
+
 import type {
   LocalNotification,
   NotificationData,
   NotificationService,
 } from '../interfaces/notifications';
 import { selectPendingReminders } from '../selectPendingReminders';
-import { createSerialQueue } from './createSerialQueue';
 import { createPermissionService } from './permissions';
 
 const CHANNEL_NAMES = { updates: 'Event updates', reminders: 'Event reminders' };
