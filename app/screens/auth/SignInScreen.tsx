@@ -16,16 +16,17 @@ import { SelectField } from '@/components/inputs/SelectField';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { useAuthStore } from '@/stores/auth';
+import { setSelectedSchool } from '@/stores/selectedSchool';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const wasSessionRevoked = useAuthStore((state) => state.wasSessionRevoked);
-  const [school, setSchool] = useSelectedSchool();
+  const school = useSelectedSchool();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const signIn = useSchoolSignInMutation();
 
   function selectSchool(nextSchool: SchoolSummary): void {
-    setSchool(nextSchool);
+    setSelectedSchool(nextSchool);
     setIsPickerOpen(false);
     signIn.reset();
   }
