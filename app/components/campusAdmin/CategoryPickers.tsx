@@ -28,20 +28,20 @@ function OptionGrid({ label, children }: { label: string; children: ReactNode })
 export function CategoryColorPicker({ value, onChange }: PickerProps<string>): ReactElement {
   return (
     <OptionGrid label="Colour">
-      {CATEGORY_COLORS.map((color) => {
-        const isSelected = color.value === value.toUpperCase();
+      {CATEGORY_COLORS.map(({ name, value: color }) => {
+        const isSelected = color === value.toUpperCase();
         return (
           <Touchable
-            key={color.value}
+            key={color}
             role="radio"
-            aria-label={color.name}
+            aria-label={name}
             aria-checked={isSelected}
             className="w-1/6 p-1"
-            onPress={() => onChange(color.value)}
+            onPress={() => onChange(color)}
           >
             <View
               className="aspect-square items-center justify-center rounded-full"
-              style={{ backgroundColor: color.value }}
+              style={{ backgroundColor: color }}
             >
               {isSelected && (
                 <Icon icon={CheckIcon} size={ICON_SIZES.large} tone="onFill" weight="bold" />

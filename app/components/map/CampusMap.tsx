@@ -72,8 +72,9 @@ export function CampusMap({
 
   async function showUserPosition(): Promise<void> {
     const position = await user.locateUser();
-    if (position) camera.focusCoordinate(position);
-    else changeSelection({ kind: 'location' });
+    if (!position) return changeSelection({ kind: 'location' });
+    if (selection?.kind === 'location') changeSelection(null);
+    camera.focusCoordinate(position);
   }
 
   return (

@@ -14,7 +14,6 @@ export interface UserPosition {
   isLocating: boolean;
   /** Asks for permission if necessary. */
   locateUser: () => Promise<Coordinate | null>;
-  dismissProblem: () => void;
 }
 
 /** Follows the phone's position while the screen is focused. It never prompts by itself. */
@@ -50,11 +49,5 @@ export function useUserPosition(): UserPosition {
     return status === 'blocked' ? 'blocked' : 'denied';
   }
 
-  return {
-    position,
-    problem: getProblem(),
-    isLocating,
-    locateUser,
-    dismissProblem: () => setHasFailed(false),
-  };
+  return { position, problem: getProblem(), isLocating, locateUser };
 }
