@@ -3,15 +3,14 @@
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from functools import lru_cache
 from typing import Any, cast
 from uuid import UUID
+from weakref import WeakKeyDictionary
 
 import structlog
 from flask import Flask, current_app, g
-from sqlalchemy import Connection, Engine, create_engine, event
+from sqlalchemy import Connection, Engine, Executable, Uuid, bindparam, create_engine, event
 from sqlalchemy.orm import ORMExecuteState, Session, with_loader_criteria
-from sqlalchemy.orm.util import LoaderCriteriaOption
 from werkzeug.local import LocalProxy
 
 from belltower.models import load_metadata
@@ -135,14 +134,17 @@ def begin_transaction(school_id: UUID | None = None) -> Iterator[None]:
             logger.exception("after_commit_callback_failed")
 
 
-@lru_cache(maxsize=1024)
-def _build_school_criteria(school_id: UUID) -> LoaderCriteriaOption:
-    return with_loader_criteria(
-        SchoolOwned,
-        lambda model: model.school_id == school_id,
-        include_aliases=True,
-        propagate_to_loaders=False,
-    )
+# The school ID is read at execution, so one filtered statement serves every school.
+_SCOPED_SCHOOL_ID = bindparam("scoped_school_id", callable_=get_scoped_school_id, type_=Uuid)
+_SCHOOL_CRITERIA = with_loader_criteria(
+    SchoolOwned,
+    lambda model: model.school_id == _SCOPED_SCHOOL_ID,
+    include_aliases=True,
+    propagate_to_loaders=False,
+    track_closure_variables=False,
+)
+# Reusing the filtered copy lets SQLAlchemy reuse the cache key of a module-level statement.
+_filtered_statements: WeakKeyDictionary[Executable, Executable] = WeakKeyDictionary()
 
 
 @event.listens_for(SchoolScopedSession, "do_orm_execute")
@@ -152,10 +154,11 @@ def _apply_school_filter(state: ORMExecuteState) -> None:
         return
     if state.execution_options.get("all_schools"):
         return
-    school_id = state.session.info.get("school_id")
-    if school_id is None:
+    if "school_id" not in state.session.info:
         raise RuntimeError("statement needs scope_to_school() or all_schools=True")
-    state.statement = state.statement.options(_build_school_criteria(school_id))
+    if state.statement not in _filtered_statements:
+        _filtered_statements[state.statement] = state.statement.options(_SCHOOL_CRITERIA)
+    state.statement = _filtered_statements[state.statement]
 
 
 @event.listens_for(SchoolScopedSession, "transient_to_pending")

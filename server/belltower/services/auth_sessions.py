@@ -12,6 +12,7 @@ from belltower.clock import get_current_time
 from belltower.database import db_session, scope_to_school
 from belltower.errors import UnauthorizedError
 from belltower.models.auth_session import AuthSession
+from belltower.models.school import School
 from belltower.models.user import User
 from belltower.realtime.broadcasts import broadcast_revoked_sessions
 from belltower.schemas.auth import TokenResponse
@@ -24,7 +25,16 @@ _SELECT_SESSION_USER = (
     select(User)
     .join(AuthSession, AuthSession.user_id == User.id)
     .where(AuthSession.id == bindparam("auth_session_id"), User.is_active)
-    .options(joinedload(User.school, innerjoin=True))
+    .options(
+        # Every request runs this, so the sign-in settings load only on use.
+        joinedload(User.school, innerjoin=True).load_only(
+            School.name,
+            School.timezone,
+            School.features,
+            School.encrypted_ticket_private_key,
+            School.ticket_public_key,
+        )
+    )
     .execution_options(all_schools=True)
 )
 

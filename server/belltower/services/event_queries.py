@@ -1,8 +1,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import contains_eager, joinedload, selectinload
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import joinedload, selectinload
 
 from belltower.clock import get_current_time, get_day_bounds
 from belltower.database import db_session
@@ -23,6 +23,30 @@ EVENT_PAGE_SIZE = 30
 # An event lies on one calendar date, which has 25 hours when clocks go back.
 MAX_EVENT_DURATION = timedelta(hours=25)
 
+# The fields of EventSummary as plain rows, which load several times faster than entities.
+SELECT_EVENT_SUMMARIES = (
+    select(
+        Event.id,
+        Event.title,
+        Event.status,
+        Event.category_id,
+        Event.venue_id,
+        Event.cover_image_id,
+        Event.start_at,
+        Event.end_at,
+        Event.capacity,
+        Event.taken_seat_count,
+        Event.waitlisted_count,
+        Event.certificate_type,
+        Event.id.label("chat_channel_id"),
+        (func.coalesce(Event.capacity, 0) - Event.taken_seat_count).label("seats_left"),
+        func.to_json(Category.__table__.table_valued()).label("category"),
+        func.to_json(Venue.__table__.table_valued()).label("venue"),
+    )
+    .outerjoin(Event.category)
+    .outerjoin(Event.venue)
+)
+
 
 def build_view_condition(view: EventListView) -> ColumnElement[bool]:
     now = get_current_time()
@@ -39,13 +63,7 @@ def build_view_condition(view: EventListView) -> ColumnElement[bool]:
 
 
 def list_events(user: User, query: EventListQuery) -> EventPage:
-    statement = (
-        select(Event)
-        .outerjoin(Event.category)
-        .outerjoin(Event.venue)
-        .options(contains_eager(Event.category), contains_eager(Event.venue))
-        .where(build_visibility_condition(user))
-    )
+    statement = SELECT_EVENT_SUMMARIES.where(build_visibility_condition(user))
     if query.date:
         day_start, day_end = get_day_bounds(query.date, user.school.zone)
         statement = statement.where(
@@ -70,7 +88,7 @@ def list_events(user: User, query: EventListQuery) -> EventPage:
         descending=view is not EventListView.UPCOMING,
         page_size=EVENT_PAGE_SIZE,
     )
-    return EventPage(items=[event for (event,) in rows], next_cursor=next_cursor)
+    return EventPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
 
 
 def get_event_detail(user: User, event_id: UUID) -> EventDetail:

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, literal_column, select
 
 from belltower.clock import get_current_time
 from belltower.database import db_session
@@ -23,11 +23,19 @@ from belltower.services.session_choices import (
 from belltower.services.tickets import sign_ticket
 from belltower.services.user_locks import lock_acting_user
 
+_SELECT_ACTIVE_REGISTRATION_ID = select(Registration.id).where(
+    Registration.user_id == bindparam("user_id"),
+    Registration.event_id == bindparam("event_id"),
+    # A prepared statement can use the partial unique index only if its condition is a literal.
+    Registration.status != literal_column("'cancelled'"),
+)
+
 
 def register_user(user: User, event_id: UUID, session_ids: Collection[UUID]) -> RegistrationSummary:
+    # The user's lock orders that user's requests, so this check need not hold up the event's queue.
     lock_acting_user(user)
+    require_no_active_registration(user, event_id)
     event = require_visible_event(user, lock_event(event_id))
-    require_no_active_registration(user, event)
     _require_open_registration(event)
     registration = add_registration(user, event, resolve_session_choice(event, session_ids))
     waitlist_position = None if registration.holds_seat else event.waitlisted_count
@@ -87,18 +95,13 @@ def cancel_registration(user: User, registration_id: UUID) -> None:
     release_registration(event, registration)
 
 
-def require_no_active_registration(user: User, event: Event) -> None:
-    registration_id = db_session.scalar(
-        select(Registration.id).where(
-            Registration.user_id == user.id,
-            Registration.event_id == event.id,
-            Registration.status != RegistrationStatus.CANCELLED,
-        )
-    )
+def require_no_active_registration(user: User, event_id: UUID) -> None:
+    parameters = {"user_id": user.id, "event_id": event_id}
+    registration_id = db_session.scalar(_SELECT_ACTIVE_REGISTRATION_ID, parameters)
     if registration_id is not None:
         raise ConflictError(
             "already_registered",
-            f"user_id={user.id} is already registered for event_id={event.id}",
+            f"user_id={user.id} is already registered for event_id={event_id}",
             registration_id=registration_id,
         )
 

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from belltower.clock import get_current_time
 from belltower.database import db_session
@@ -15,19 +15,21 @@ from belltower.models.registration import Registration, RegistrationStatus
 from belltower.services.notifications import notify_users
 from belltower.services.session_choices import load_sessions
 
+_LOCK_EVENT = (
+    select(Event)
+    .where(Event.id == bindparam("event_id"))
+    # FOR NO KEY UPDATE lets other transactions insert rows that refer to the event.
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 def lock_event(event_id: UUID) -> Event:
     """Lock the event's row until commit, and return its current state.
 
     Read registrations after this call, and lock several events in ID order.
     """
-    event = db_session.scalar(
-        select(Event)
-        .where(Event.id == event_id)
-        # FOR NO KEY UPDATE lets other transactions insert rows that refer to the event.
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    event = db_session.scalar(_LOCK_EVENT, {"event_id": event_id})
     if event is None:
         raise NotFoundError(Event.__name__, event_id)
     return event

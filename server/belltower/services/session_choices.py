@@ -6,7 +6,8 @@ from itertools import pairwise
 from typing import Protocol, TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from belltower.database import db_session
 from belltower.errors import ConflictError, InvalidInputError, NotFoundError
@@ -14,6 +15,16 @@ from belltower.models.event import Event
 from belltower.models.event_session import EventSession
 
 SESSION_BUFFER = timedelta(minutes=5)
+
+_SELECT_SESSIONS = (
+    select(EventSession)
+    .where(EventSession.event_id == bindparam("event_id"))
+    .order_by(EventSession.start_at)
+    .execution_options(populate_existing=True)
+)
+_SELECT_SESSIONS_BY_ID = _SELECT_SESSIONS.where(
+    EventSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid)))
+)
 
 
 class TimeRange(Protocol):
@@ -29,15 +40,10 @@ TimeRangeT = TypeVar("TimeRangeT", bound=TimeRange)
 
 def load_sessions(event: Event, session_ids: Collection[UUID] | None = None) -> list[EventSession]:
     """Return the given sessions of a locked event, or all, by start time and with fresh counts."""
-    statement = (
-        select(EventSession)
-        .where(EventSession.event_id == event.id)
-        .order_by(EventSession.start_at)
-        .execution_options(populate_existing=True)
-    )
-    if session_ids is not None:
-        statement = statement.where(EventSession.id.in_(session_ids))
-    return list(db_session.scalars(statement))
+    if session_ids is None:
+        return list(db_session.scalars(_SELECT_SESSIONS, {"event_id": event.id}))
+    parameters = {"event_id": event.id, "session_ids": list(session_ids)}
+    return list(db_session.scalars(_SELECT_SESSIONS_BY_ID, parameters))
 
 
 def resolve_session_choice(event: Event, session_ids: Collection[UUID]) -> list[EventSession]:

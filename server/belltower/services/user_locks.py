@@ -5,11 +5,17 @@ Take them before any event or channel lock.
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from belltower.database import db_session
 from belltower.errors import NotFoundError, UnauthorizedError
 from belltower.models.user import User
+
+_LOCK_ACTIVE_USER_ROLE = (
+    select(User.role)
+    .where(User.id == bindparam("user_id"), User.is_active)
+    .with_for_update(key_share=True)
+)
 
 
 def lock_user(user_id: UUID, *, shared: bool = False) -> User:
@@ -27,7 +33,6 @@ def lock_user(user_id: UUID, *, shared: bool = False) -> User:
 
 
 def lock_acting_user(user: User) -> None:
-    """Keep the authenticated user active until commit. Raises UnauthorizedError."""
-    statement = select(User.is_active).where(User.id == user.id).with_for_update(read=True)
-    if not db_session.scalar(statement):
-        raise UnauthorizedError(f"user_id={user.id} was deactivated during the request")
+    """Keep the user active and in the same role until commit. Raises UnauthorizedError."""
+    if db_session.scalar(_LOCK_ACTIVE_USER_ROLE, {"user_id": user.id}) is not user.role:
+        raise UnauthorizedError(f"user_id={user.id} lost role={user.role} during the request")
