@@ -1,5 +1,5 @@
-import { API_URL } from './support/environment';
 import { expect, setOffline, test } from './support';
+import { API_URL } from './support/environment';
 import { chooseSchool, openProviderPage, signInThroughProvider, signOut } from './support/signIn';
 
 const SCHOOL_NAME = 'Northfield Academy';
@@ -21,6 +21,24 @@ test('a student signs in on the provider’s page and reaches Events', async ({ 
   await signInThroughProvider(page, SCHOOL_NAME, 'Maya Okafor');
 
   await expect(page.getByRole('heading', { name: 'Events', exact: true })).toBeVisible();
+});
+
+test('a parent signs in with a code, typed in lower case', async ({ createUser, openApp }) => {
+  const admin = await createUser({ role: 'staff', isAdmin: true });
+  const parent = await admin.api.post('/users', {
+    body: { name: 'Daniel Okafor', email: 'daniel@family.example', role: 'parent' },
+  });
+  const { signInCode } = await admin.api.post('/users/{user_id}/sign-in-code', {
+    params: { path: { user_id: parent.id } },
+  });
+  const page = await openApp(null);
+
+  await page.getByRole('button', { name: 'I have a sign-in code' }).click();
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(signInCode.toLowerCase());
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByRole('heading', { name: 'Daniel Okafor' })).toBeVisible();
 });
 
 test('cancelling on the provider’s page stays on Sign-in', async ({ openApp }) => {

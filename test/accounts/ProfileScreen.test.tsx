@@ -28,11 +28,13 @@ function LiveProfileScreen() {
   );
 }
 
-function renderProfile(user: CurrentUser = buildUser(), now = '2027-01-12T15:00:00Z') {
+async function renderProfile(user: CurrentUser = buildUser(), now = '2027-01-12T15:00:00Z') {
   jest.useFakeTimers({ now: new Date(now) });
   fakeApi.respond('get', '/me', user);
   fakeApi.respond('get', '/deletion-requests', buildPage([REQUEST]));
-  return renderScreen(<LiveProfileScreen />, { user });
+  const result = await renderScreen(<LiveProfileScreen />, { user });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return result;
 }
 
 /** Presses the last match, which is the dialog's when a dialog repeats a label. */
