@@ -23,6 +23,9 @@ export const SESSION_STORAGE_KEY = 'auth-session.v1';
 /** AsyncStorage keys with this prefix survive sign-out. */
 export const SCAN_QUEUE_KEY_PREFIX = 'scan-queue';
 
+/** This key survives sign-out too, so that Sign-in offers the same school. */
+export const SELECTED_SCHOOL_STORAGE_KEY = 'selected-school';
+
 export const useAuthStore = create<AuthState>(() => ({
   isRestored: false,
   session: null,
@@ -75,12 +78,16 @@ export async function startSession(session: AuthSession): Promise<void> {
   activateSession(session);
 }
 
-async function clearStoredKeys(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => !key.startsWith(SCAN_QUEUE_KEY_PREFIX)));
+function survivesSignOut(key: string): boolean {
+  return key.startsWith(SCAN_QUEUE_KEY_PREFIX) || key === SELECTED_SCHOOL_STORAGE_KEY;
 }
 
-/** Returns to Sign-in and deletes everything on the phone except the scan queue. Sends no request. */
+async function clearStoredKeys(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => !survivesSignOut(key)));
+}
+
+/** Returns to Sign-in and deletes the user's data on the phone, except the scan queue. Sends no request. */
 export async function endSession({ wasSessionRevoked = false } = {}): Promise<void> {
   stopPersistingQueries?.();
   useAuthStore.setState({ session: null, wasSessionRevoked });

@@ -4,14 +4,16 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { SchoolSummary } from '@/api/schools';
 
+import { SELECTED_SCHOOL_STORAGE_KEY } from './auth';
+
 interface SelectedSchoolState {
   school: SchoolSummary | null;
 }
 
-/** The school last chosen on Sign-in. It is a setting of the phone, so sign-out keeps it. */
+/** The school last chosen on Sign-in. */
 export const useSelectedSchoolStore = create<SelectedSchoolState>()(
   persist((): SelectedSchoolState => ({ school: null }), {
-    name: 'selected-school',
+    name: SELECTED_SCHOOL_STORAGE_KEY,
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
   }),
