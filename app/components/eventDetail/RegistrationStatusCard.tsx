@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { hasFeature, useCurrentUser } from '@/api/currentUser';
 import type { Registration } from '@/api/registrations';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -28,7 +27,6 @@ export function RegistrationStatusCard({
   isUpcoming,
   onChangeSessions,
 }: RegistrationStatusCardProps): ReactElement {
-  const user = useCurrentUser();
   const { cancelRegistration, isCancelling } = useCancelRegistration(registration);
   const { status, needsSessionChoice, certificateId } = registration;
   return (
@@ -71,8 +69,11 @@ export function RegistrationStatusCard({
           )}
         </ButtonRow>
       )}
-      {certificateId && hasFeature(user, 'certificates') && (
-        <CertificateDownloadButton certificateId={certificateId} />
+      {certificateId && (
+        <CertificateDownloadButton
+          certificateId={certificateId}
+          eventTitle={registration.event.title}
+        />
       )}
     </Card>
   );

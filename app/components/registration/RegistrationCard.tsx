@@ -105,8 +105,12 @@ export function RegistrationCard({ registration, isPast }: RegistrationCardProps
         </View>
       </Touchable>
       {!isPast && <UpcomingActions registration={registration} />}
-      {certificateId && hasFeature(user, 'certificates') && (
-        <CertificateDownloadButton certificateId={certificateId} />
+      {certificateId && (
+        <CertificateDownloadButton
+          certificateId={certificateId}
+          eventTitle={event.title}
+          size="medium"
+        />
       )}
     </Card>
   );
