@@ -43,7 +43,10 @@ export function getAttendanceVenue({
 
 /** False when the only chosen session is the whole event, so that listing it adds nothing. */
 export function hasOwnSchedule({ event, sessions }: Attendance): boolean {
-  return sessions.some(({ startAt, endAt }) => startAt !== event.startAt || endAt !== event.endAt);
+  return sessions.some(
+    ({ startAt, endAt, hostName }) =>
+      startAt !== event.startAt || endAt !== event.endAt || hostName !== null,
+  );
 }
 
 /** `Maths · Priya Raman`, without repeating a host whom the title names. */

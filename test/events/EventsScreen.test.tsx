@@ -74,6 +74,14 @@ test('a search without matches offers to clear the filters', async () => {
   expect(screen.getByRole('button', { name: /Robotics/ })).toBeOnTheScreen();
 });
 
+test('an event that has started is marked "On now"', async () => {
+  jest.setSystemTime(new Date(robotics.startAt!));
+
+  await renderEvents();
+
+  expect(screen.getByRole('button', { name: /Robotics Final, On now/ })).toBeOnTheScreen();
+});
+
 test('an event leaves the open list when it ends', async () => {
   await renderEvents();
 

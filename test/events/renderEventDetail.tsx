@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { EventDetail } from '@/api/events';
 import type { Registration } from '@/api/registrations';
@@ -23,5 +23,7 @@ export async function renderEventDetail(
 
 /** Waits until the button exists and is enabled. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await waitFor(() => screen.getByRole('button', { name, disabled: false })));
+  await fireEventAsync.press(
+    await waitFor(() => screen.getByRole('button', { name, disabled: false })),
+  );
 }

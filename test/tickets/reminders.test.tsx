@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { ReminderToggle } from '@/components/notifications/ReminderToggle';
 import { TicketSync } from '@/components/ticket/TicketSync';
@@ -30,7 +30,7 @@ test('turning reminders off removes the scheduled ones', async () => {
   const { notifications } = await renderReminders('granted');
   expect(notifications.reminders).toHaveLength(1);
 
-  fireEvent.press(screen.getByRole('switch', { checked: true }));
+  await fireEventAsync.press(screen.getByRole('switch', { checked: true }));
 
   await waitFor(() => expect(notifications.reminders).toEqual([]));
 });
@@ -38,7 +38,7 @@ test('turning reminders off removes the scheduled ones', async () => {
 test('turning reminders on asks for permission', async () => {
   const { notifications } = await renderReminders('undetermined');
 
-  fireEvent.press(screen.getByRole('switch', { checked: false }));
+  await fireEventAsync.press(screen.getByRole('switch', { checked: false }));
 
   await screen.findByRole('switch', { checked: true });
   expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
@@ -47,7 +47,7 @@ test('turning reminders on asks for permission', async () => {
 test('a blocked permission leads to the system settings', async () => {
   const device = await renderReminders('blocked');
 
-  fireEvent.press(screen.getByRole('switch', { checked: false }));
+  await fireEventAsync.press(screen.getByRole('switch', { checked: false }));
 
   await waitFor(() => expect(device.openSystemSettings).toHaveBeenCalledTimes(1));
 });

@@ -12,6 +12,7 @@ import { Text } from '@/components/text/Text';
 import type { ScheduledEvent } from '@/lib/eventFilters';
 import { formatTime } from '@/lib/schoolTime';
 import { formatSeatsLeft, isNearlyFull } from '@/lib/seatLabels';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 import { useIsLargeText } from '@/theme/fontScale';
 
 import { EventThumbnail } from './EventThumbnail';
@@ -26,7 +27,10 @@ export function EventCard({ event, onPress }: EventCardProps): ReactElement {
   const registration = useActiveRegistration(event.id);
   const statusPill = registration && STATUS_PILLS[registration.status];
   const startTime = formatTime(event.startAt, useTimeZone());
-  const timeAndCategory = [startTime, event.category?.name].filter(Boolean).join(' · ');
+  const hasStarted = useCurrentTime() >= Date.parse(event.startAt);
+  const timeAndCategory = [hasStarted ? 'On now' : startTime, event.category?.name]
+    .filter(Boolean)
+    .join(' · ');
   const seatsLabel = formatSeatsLeft(event.seatsLeft);
   const accessibilityLabel = [
     event.title,
@@ -50,7 +54,12 @@ export function EventCard({ event, onPress }: EventCardProps): ReactElement {
       {!isLargeText && <EventThumbnail event={event} />}
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text variant="supporting" weight="semibold" tone="secondary" className="shrink">
+          <Text
+            variant="supporting"
+            weight="semibold"
+            tone={hasStarted ? 'primary' : 'secondary'}
+            className="shrink"
+          >
             {timeAndCategory}
           </Text>
           {!statusPill && seatsPill}

@@ -29,6 +29,9 @@ export function RegistrationStatusCard({
 }: RegistrationStatusCardProps): ReactElement {
   const { cancelRegistration, isCancelling } = useCancelRegistration(registration);
   const { status, needsSessionChoice, certificateId } = registration;
+  const isScheduleListed = onChangeSessions
+    ? registration.sessions.length > 0
+    : isScheduledRegistration(registration) && hasOwnSchedule(registration);
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -45,9 +48,7 @@ export function RegistrationStatusCard({
           message="One you picked is no longer available."
         />
       )}
-      {isScheduledRegistration(registration) && hasOwnSchedule(registration) && (
-        <SessionTimeline sessions={registration.sessions} />
-      )}
+      {isScheduleListed && <SessionTimeline sessions={registration.sessions} />}
       {isUpcoming && (onChangeSessions || status !== 'checked_in') && (
         <ButtonRow>
           {onChangeSessions && (

@@ -5,12 +5,14 @@ import { View } from 'react-native';
 
 import { useTimeZone } from '@/api/useTimeZone';
 import { EventThumbnail } from '@/components/event/EventThumbnail';
+import { SessionTimeline } from '@/components/eventDetail/SessionTimeline';
 import { Card } from '@/components/layout/Card';
 import { IconText } from '@/components/text/IconText';
 import { Text } from '@/components/text/Text';
 import {
   getAttendanceTimes,
   getAttendanceVenue,
+  hasOwnSchedule,
   type Attendance,
 } from '@/lib/registrationSchedule';
 import { formatDay, formatTimeRange } from '@/lib/schoolTime';
@@ -22,15 +24,18 @@ export function AttendanceSummary({ attendance }: { attendance: Attendance }): R
   const { startAt, endAt } = getAttendanceTimes(attendance);
   const venue = getAttendanceVenue(attendance);
   return (
-    <Card padding="compact" className="flex-row gap-3">
-      {!isLargeText && <EventThumbnail event={attendance.event} />}
-      <View className="flex-1 justify-center gap-1">
-        <Text variant="cardTitle">{attendance.event.title}</Text>
-        <IconText icon={CalendarBlankIcon}>
-          {formatDay(startAt, timeZone)}, {formatTimeRange(startAt, endAt, timeZone)}
-        </IconText>
-        {venue && <IconText icon={MapPinIcon}>{venue.name}</IconText>}
+    <Card padding="compact" className="gap-3">
+      <View className="flex-row gap-3">
+        {!isLargeText && <EventThumbnail event={attendance.event} />}
+        <View className="flex-1 justify-center gap-1">
+          <Text variant="cardTitle">{attendance.event.title}</Text>
+          <IconText icon={CalendarBlankIcon}>
+            {formatDay(startAt, timeZone)}, {formatTimeRange(startAt, endAt, timeZone)}
+          </IconText>
+          {venue && <IconText icon={MapPinIcon}>{venue.name}</IconText>}
+        </View>
       </View>
+      {hasOwnSchedule(attendance) && <SessionTimeline sessions={attendance.sessions} />}
     </Card>
   );
 }

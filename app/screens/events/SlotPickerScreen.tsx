@@ -19,7 +19,7 @@ export function SlotPickerScreen({ route }: StaticScreenProps<{ eventId: string 
   return (
     <Screen>
       <StackHeader
-        title="Choose times"
+        title="Your times"
         subtitle={isLargeText ? undefined : eventQuery.data?.title}
         onBack={navigation.goBack}
       />
