@@ -1,5 +1,7 @@
 """The production entry point, for gunicorn and the command line."""
 
+import gc
+
 from apiflask import APIFlask
 from pydantic import ValidationError
 
@@ -16,4 +18,7 @@ def create_production_app() -> APIFlask:
         problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
         raise SystemExit(f"Invalid environment. {'; '.join(problems)}") from None
     configure_logging()
-    return create_app(settings, SocketPushSender())
+    app = create_app(settings, SocketPushSender())
+    # Spares every later full collection a walk through the imported modules.
+    gc.freeze()
+    return app

@@ -55,7 +55,7 @@ export function ListRow({
       {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
       {leading}
       <View className="min-h-7 flex-1 justify-center">
-        <Text weight="semibold" tone={isDestructive ? 'danger' : 'default'}>
+        <Text className="text-left" weight="semibold" tone={isDestructive ? 'danger' : 'default'}>
           {title}
         </Text>
         {subtitle ? (
