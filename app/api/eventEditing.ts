@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useDeviceServices } from '@/device';
 import type { DateKey } from '@/lib/schoolTime';
@@ -90,10 +90,17 @@ export function useCreateSeriesMutation(
   });
 }
 
+const PICK_COVER_MUTATION_KEY = ['pickCover'];
+
+export function useIsUploadingCover(): boolean {
+  return useIsMutating({ mutationKey: PICK_COVER_MUTATION_KEY }) > 0;
+}
+
 /** Opens the photo picker and uploads the choice. `onUploaded` also runs after an unmount. */
 export function usePickCoverMutation(onUploaded: (imageId: string) => void): Mutation<void, void> {
   const { files } = useDeviceServices();
   return useMutation({
+    mutationKey: PICK_COVER_MUTATION_KEY,
     mutationFn: async () => {
       const file = await files.pickImage();
       if (file) onUploaded((await api.post('/event-covers', createUploadOptions(file))).imageId);

@@ -6,6 +6,8 @@ import { api } from './client';
 import { createChangesBody, createEventBody, createEventForm } from './eventFormMapping';
 import type { EventDetail } from './events';
 
+const INITIAL_VERSION = 1;
+
 export interface SaveRequest {
   draft: EditorDraft;
   timeZone: string;
@@ -36,6 +38,7 @@ async function createEvent(request: SaveRequest): Promise<SaveResult> {
   // A retry returns the event as the first attempt created it, without the input added since.
   const rebasedDraft = rebaseDraft(draft, event, timeZone);
   if (!hasUnsavedInput(rebasedDraft)) return { event, hasConflict: false };
+  if (event.version > INITIAL_VERSION) return { event, hasConflict: true };
   return saveEvent({ ...request, draft: rebasedDraft });
 }
 
@@ -44,6 +47,9 @@ export async function saveEvent(request: SaveRequest): Promise<SaveResult> {
   const { draft, timeZone, isSessionRemovalConfirmed } = request;
   if (draft.base === null) return createEvent(request);
   const params = { path: { event_id: draft.eventId } };
+  if (!hasUnsavedInput(draft)) {
+    return { event: await api.get('/events/{event_id}', { params }), hasConflict: false };
+  }
   const body = {
     ...createChangesBody(draft.base.form, draft.form, timeZone),
     version: draft.base.version,

@@ -42,7 +42,11 @@ export function CancelEventSheet({ event, onClose }: CancelEventSheetProps): Rea
 
   return (
     <Sheet isOpen title="Cancel this event?" subtitle={event.title} onClose={requestClose}>
-      <Notice tone="warning" isAnnounced={false} message={`${consequence} It can’t be undone.`} />
+      <Notice
+        tone="warning"
+        isAnnounced={false}
+        message={`${consequence} Cancelling can’t be undone.`}
+      />
       <FormTextField
         multiline
         control={control}

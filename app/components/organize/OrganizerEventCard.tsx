@@ -90,7 +90,9 @@ export function OrganizerEventCard({ event, onOpenSheet }: OrganizerEventCardPro
             <StatusPill {...PILLS_BY_PHASE[phase]} />
             <Text variant="cardTitle">{title}</Text>
             <Text variant="supporting" tone="secondary">
-              {[timeText, venue?.name].filter(Boolean).join(' · ')}
+              {[timeText, venue?.name, phase === 'ended' && `${event.takenSeatCount} registered`]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
           </View>
         </Touchable>

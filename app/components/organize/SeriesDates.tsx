@@ -30,7 +30,7 @@ export function SeriesDates({ plan, eventId }: SeriesDatesProps): ReactElement {
     clashes.map((clash) => [getDateKey(clash.startAt, timeZone), clash]),
   );
   return (
-    <Field label="Dates" hint="Untick holidays and other days off." error={plan.error}>
+    <Field label="Untick any holidays" error={plan.error}>
       <ListGroup>
         {plan.listedDates.map((date) => {
           const clash = clashesByDate.get(date);
@@ -45,7 +45,7 @@ export function SeriesDates({ plan, eventId }: SeriesDatesProps): ReactElement {
                 <IconText
                   icon={WarningIcon}
                   tone="warning"
-                >{`${clash.venueName} is booked for ${clash.eventTitle}`}</IconText>
+                >{`${clash.venueName} is booked for “${clash.eventTitle}”`}</IconText>
               )}
             </CheckboxRow>
           );

@@ -1,7 +1,8 @@
+import { SESSION_BUFFER_MINUTES } from '../sessionClashes';
+
 import { formatClockTime, MINUTES_PER_DAY, mergeTimeSpans, parseEndTime } from './clockTime';
 import type { EventForm, SessionForm } from './eventForm';
 
-export const SESSION_BUFFER_MINUTES = 5;
 const DEFAULT_START_MINUTE = 9 * 60;
 const DEFAULT_LENGTH_MINUTES = 60;
 

@@ -1,7 +1,8 @@
+import { SESSION_BUFFER_MINUTES } from '../sessionClashes';
+
 import { formatClockTime, parseEndTime, parseStartTime, type TimeSpan } from './clockTime';
 import type { SessionForm } from './eventForm';
 import { EVENT_LIMITS } from './limits';
-import { SESSION_BUFFER_MINUTES } from './sessions';
 import {
   hasErrors,
   validateEndTime,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ApiError } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
-import { usePickCoverMutation } from '@/api/eventEditing';
+import { useIsUploadingCover, usePickCoverMutation } from '@/api/eventEditing';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { Field } from '@/components/inputs/Field';
@@ -23,11 +23,10 @@ function getUploadErrorMessage(error: Error): string {
 }
 
 export function CoverField({ eventId, form, onChange }: StepProps): ReactElement {
-  const {
-    mutate: pickCover,
-    isPending,
-    error,
-  } = usePickCoverMutation((coverImageId) => onChange({ coverImageId }));
+  const { mutate: pickCover, error } = usePickCoverMutation((coverImageId) =>
+    onChange({ coverImageId }),
+  );
+  const isUploading = useIsUploadingCover();
   const hasPhoto = form.coverImageId !== null;
   return (
     <Field
@@ -42,7 +41,7 @@ export function CoverField({ eventId, form, onChange }: StepProps): ReactElement
           icon={ImageIcon}
           variant="tinted"
           size="medium"
-          isLoading={isPending}
+          isLoading={isUploading}
           onPress={pickCover}
         />
         {hasPhoto && (
@@ -50,7 +49,7 @@ export function CoverField({ eventId, form, onChange }: StepProps): ReactElement
             label="Remove photo"
             variant="secondary"
             size="medium"
-            isDisabled={isPending}
+            isDisabled={isUploading}
             onPress={() => onChange({ coverImageId: null })}
           />
         )}

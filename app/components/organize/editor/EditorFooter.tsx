@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useIsUploadingCover } from '@/api/eventEditing';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { useIsLargeText } from '@/theme/fontScale';
@@ -11,6 +12,7 @@ import type { EventEditor } from './useEventEditor';
 export function EditorFooter({ editor }: { editor: EventEditor }): ReactElement {
   const isLargeText = useIsLargeText();
   const { draft, event, saveState, submitForm, openNextStep } = editor;
+  const isUploadingCover = useIsUploadingCover();
   const isPublished = event?.status === 'published';
   const isLastStep = draft.stepName === 'review';
   const pendingIntent = saveState.status === 'saving' ? saveState.intent : null;
@@ -28,7 +30,7 @@ export function EditorFooter({ editor }: { editor: EventEditor }): ReactElement 
         accessibilityLabel={saveLabel}
         variant={isPublished && isLastStep ? 'primary' : 'secondary'}
         isLoading={pendingIntent === 'save'}
-        isDisabled={pendingIntent === 'publish'}
+        isDisabled={pendingIntent === 'publish' || isUploadingCover}
         onPress={() => submit('save')}
       />
       {!isLastStep && (
@@ -38,7 +40,7 @@ export function EditorFooter({ editor }: { editor: EventEditor }): ReactElement 
         <Button
           label="Publish"
           isLoading={pendingIntent === 'publish'}
-          isDisabled={pendingIntent === 'save'}
+          isDisabled={pendingIntent === 'save' || isUploadingCover}
           onPress={() => submit('publish')}
         />
       )}

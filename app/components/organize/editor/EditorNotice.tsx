@@ -24,15 +24,12 @@ export function EditorNotice({ editor }: { editor: EventEditor }): ReactElement 
     const title = saveState.intent === 'publish' ? 'Not published' : 'Not saved';
     return <Notice tone="danger" title={title} message={getEventErrorMessage(saveState.error)} />;
   }
-  if (
-    saveState.status === 'conflict' &&
-    event &&
-    draft.base &&
-    draft.base.version < event.version
-  ) {
-    const fieldList = formatFieldList(
-      findChangedFields(draft.base.form, createEventForm(event, timeZone)),
-    );
+  const { base } = draft;
+  if (saveState.status === 'conflict' && event && base?.version !== event.version) {
+    const changedFields = base
+      ? findChangedFields(base.form, createEventForm(event, timeZone))
+      : [];
+    const fieldList = formatFieldList(changedFields);
     return (
       <View className="gap-2">
         <Notice

@@ -3,6 +3,7 @@ import { FloppyDiskIcon } from 'phosphor-react-native/src/icons/FloppyDisk';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 
+import { useIsUploadingCover } from '@/api/eventEditing';
 import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
 import { deleteEditorDraft } from '@/stores/editorDrafts';
 
@@ -16,6 +17,7 @@ interface ExitSheetProps {
 }
 
 export function ExitSheet({ editor, onExit, ...sheetProps }: ExitSheetProps): ReactElement {
+  const isUploadingCover = useIsUploadingCover();
   const actions: SheetAction[] = [
     {
       label: 'Save and close',
@@ -24,6 +26,7 @@ export function ExitSheet({ editor, onExit, ...sheetProps }: ExitSheetProps): Re
           ? 'Everyone sees the changes'
           : 'Only staff see a draft',
       icon: FloppyDiskIcon,
+      isDisabled: isUploadingCover || editor.saveState.status === 'saving',
       onPress: () => editor.submitForm('save'),
     },
     {

@@ -21,7 +21,7 @@ export function VenueClashNotice({ event, form }: StepProps): ReactElement | nul
     .slice(0, MAX_LISTED_CLASH_COUNT)
     .map(
       ({ eventTitle, venueName, startAt, endAt }) =>
-        `${eventTitle} has ${venueName}, ${formatTimeRange(startAt, endAt, timeZone)}.`,
+        `${venueName} is booked for “${eventTitle}”, ${formatTimeRange(startAt, endAt, timeZone)}.`,
     );
   if (clashes.length > lines.length) lines.push(`And ${clashes.length - lines.length} more.`);
   return <Notice tone="warning" title="Venue already booked" message={lines.join('\n')} />;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { createEventForm } from '@/api/eventFormMapping';
 import type { EventDetail } from '@/api/events';
@@ -45,11 +45,20 @@ export function useEditorDraft(
   // Such a draft would only keep the editor on an old version of the event.
   useEffect(() => deleteUnchangedDraft(eventId), [eventId]);
 
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   return {
     draft: { ...(storedDraft ?? initialDraft), stepName },
     isRestoredInput: isRestored && storedDraft !== undefined,
     updateForm: (changes) => {
-      // Read again, because an upload can finish long after the render that started it.
+      // An upload can finish after later edits, or after the editor has closed.
+      if (!isMounted.current) return;
       const draft = getEditorDraft(eventId) ?? initialDraft;
       if (!storedDraft) setIsRestored(false);
       storeEditorDraft({ ...draft, form: { ...draft.form, ...changes } });
