@@ -90,7 +90,11 @@ export function OrganizerEventCard({ event, onOpenSheet }: OrganizerEventCardPro
             <StatusPill {...PILLS_BY_PHASE[phase]} />
             <Text variant="cardTitle">{title}</Text>
             <Text variant="supporting" tone="secondary">
-              {[timeText, venue?.name, phase === 'ended' && `${event.takenSeatCount} registered`]
+              {[
+                timeText,
+                venue?.name,
+                phase === 'ended' && `${event.takenSeatCount}\u00a0registered`,
+              ]
                 .filter(Boolean)
                 .join(' · ')}
             </Text>

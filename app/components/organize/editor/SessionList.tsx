@@ -42,7 +42,7 @@ function HostSlots({
   }
 
   return (
-    <View className="gap-3 px-3 pb-2">
+    <View className="gap-3 px-2.5 pb-2">
       <VenueField
         label="Room for all these slots"
         emptyLabel="Same as the event"

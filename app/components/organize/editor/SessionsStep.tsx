@@ -1,6 +1,7 @@
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useTimeZone } from '@/api/useTimeZone';
 import { Button } from '@/components/buttons/Button';
@@ -65,7 +66,7 @@ export function SessionsStep(props: StepProps): ReactElement {
         />
       </Card>
       <VenueClashNotice {...props} />
-      <Card className="gap-3">
+      <View className="gap-3 pt-2">
         <Field
           label="Sessions"
           error={errors.sessions}
@@ -108,7 +109,7 @@ export function SessionsStep(props: StepProps): ReactElement {
             onPress={() => setIsSlotSheetOpen(true)}
           />
         </ButtonRow>
-      </Card>
+      </View>
       {editedSession && (
         <SessionSheet
           session={editedSession}
