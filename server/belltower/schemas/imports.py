@@ -1,7 +1,5 @@
 from typing import Literal
 
-from pydantic import Field
-
 from belltower.schemas.base import RequestModel, ResponseModel
 
 ImportChange = Literal["create", "update"]
@@ -16,6 +14,14 @@ class ImportRowMessage(ResponseModel):
     message: str
 
 
+class ImportRowError(ImportRowMessage):
+    """Stops the whole import."""
+
+
+class ImportRowWarning(ImportRowMessage):
+    """Does not stop the import."""
+
+
 class ImportSampleRow(ResponseModel):
     row_number: int
     change: ImportChange
@@ -26,11 +32,11 @@ class ImportSampleRow(ResponseModel):
 class ImportResult(ResponseModel):
     """With any error nothing is applied, and the three row counts are 0. Lists are truncated."""
 
-    created_count: int = 0
-    updated_count: int = 0
-    unchanged_count: int = 0
-    error_count: int = 0
-    errors: list[ImportRowMessage] = Field(default_factory=list)
-    warning_count: int = 0
-    warnings: list[ImportRowMessage] = Field(default_factory=list)
-    sample_rows: list[ImportSampleRow] = Field(default_factory=list)
+    created_count: int
+    updated_count: int
+    unchanged_count: int
+    error_count: int
+    errors: list[ImportRowError]
+    warning_count: int
+    warnings: list[ImportRowWarning]
+    sample_rows: list[ImportSampleRow]

@@ -3,10 +3,17 @@
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass, field
+from operator import attrgetter
 from typing import Generic, TypeVar
 
 from belltower.documents.errors import SpreadsheetError
-from belltower.schemas.imports import ImportChange, ImportResult, ImportRowMessage, ImportSampleRow
+from belltower.schemas.imports import (
+    ImportChange,
+    ImportResult,
+    ImportRowError,
+    ImportRowWarning,
+    ImportSampleRow,
+)
 
 MAX_MESSAGE_COUNT = 100
 SAMPLE_ROW_COUNT_PER_CHANGE = 5
@@ -38,8 +45,8 @@ class ImportPlan(Generic[RecordT]):
     records: list[RecordT] = field(default_factory=list)
     changed_rows: list[ImportSampleRow] = field(default_factory=list)
     unchanged_count: int = 0
-    errors: list[ImportRowMessage] = field(default_factory=list)
-    warnings: list[ImportRowMessage] = field(default_factory=list)
+    errors: list[ImportRowError] = field(default_factory=list)
+    warnings: list[ImportRowWarning] = field(default_factory=list)
 
     @property
     def is_applicable(self) -> bool:
@@ -50,10 +57,10 @@ class ImportPlan(Generic[RecordT]):
         try:
             yield
         except SpreadsheetError as error:
-            self.errors.append(ImportRowMessage(row_number=row_number, message=error.user_message))
+            self.errors.append(ImportRowError(row_number=row_number, message=error.user_message))
 
     def add_warning(self, row_number: int, message: str) -> None:
-        self.warnings.append(ImportRowMessage(row_number=row_number, message=message))
+        self.warnings.append(ImportRowWarning(row_number=row_number, message=message))
 
     def add_duplicate(self, row_number: int, first_row_number: int) -> None:
         self.add_warning(row_number, f"This repeats row {first_row_number}, so it is skipped.")
@@ -71,20 +78,18 @@ class ImportPlan(Generic[RecordT]):
         )
 
     def summarize(self) -> ImportResult:
-        if self.errors:
-            return ImportResult(error_count=len(self.errors), errors=_truncate(self.errors))
-        created_rows = [row for row in self.changed_rows if row.change == "create"]
-        updated_rows = [row for row in self.changed_rows if row.change == "update"]
+        changed_rows = [] if self.errors else self.changed_rows
+        created_rows = [row for row in changed_rows if row.change == "create"]
+        updated_rows = [row for row in changed_rows if row.change == "update"]
+        get_row_number = attrgetter("row_number")
         return ImportResult(
             created_count=len(created_rows),
             updated_count=len(updated_rows),
-            unchanged_count=self.unchanged_count,
+            unchanged_count=0 if self.errors else self.unchanged_count,
+            error_count=len(self.errors),
+            errors=sorted(self.errors, key=get_row_number)[:MAX_MESSAGE_COUNT],
             warning_count=len(self.warnings),
-            warnings=_truncate(self.warnings),
+            warnings=sorted(self.warnings, key=get_row_number)[:MAX_MESSAGE_COUNT],
             sample_rows=created_rows[:SAMPLE_ROW_COUNT_PER_CHANGE]
             + updated_rows[:SAMPLE_ROW_COUNT_PER_CHANGE],
         )
-
-
-def _truncate(messages: list[ImportRowMessage]) -> list[ImportRowMessage]:
-    return sorted(messages, key=lambda message: message.row_number)[:MAX_MESSAGE_COUNT]

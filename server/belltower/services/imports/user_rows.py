@@ -59,5 +59,5 @@ def _parse_role(text: str) -> Role | None:
         return None
     word = text.casefold().replace(" / ", "/").removesuffix("s")
     if word not in ROLES_BY_WORD:
-        raise RowError(f"{quote_cell(text)} isn't a role. Use student, parent, staff or guest.")
+        raise RowError(f"{quote_cell(text)} isn't a role. Use student, parent, staff or attendee.")
     return ROLES_BY_WORD[word]

@@ -72,7 +72,7 @@ def _plan_row(
         domains = " or ".join(f"@{domain}" for domain in school.allowed_domains)
         raise RowError(
             f"Staff and students need an address that ends in {domains}. "
-            f"Correct {row.email}, or set the role to parent or guest."
+            f"Correct {row.email}, or set the role to parent or attendee."
         )
     if stored and stored.role is not role:
         plan.add_warning(

@@ -1,0 +1,74 @@
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { SchoolUser, useUsersQuery } from '@/api/users';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListSkeleton } from '@/components/feedback/ListSkeleton';
+import { QueryState } from '@/components/feedback/QueryState';
+import { DataList } from '@/components/layout/DataList';
+import { ListGroupItem } from '@/components/layout/ListGroup';
+import { Text } from '@/components/text/Text';
+import { formatCount } from '@/lib/organize/formatCount';
+
+import { PersonRow } from './PersonRow';
+
+interface PeopleListProps {
+  query: ReturnType<typeof useUsersQuery>;
+  header: ReactNode;
+  onSelect: (user: SchoolUser) => void;
+  onClearFilters: () => void;
+}
+
+export function PeopleList({
+  query,
+  header,
+  onSelect,
+  onClearFilters,
+}: PeopleListProps): ReactElement {
+  const { users = [], totalCount = 0 } = query.data ?? {};
+  return (
+    <DataList
+      data={users}
+      hasRowGap={false}
+      keyExtractor={(user) => user.id}
+      renderItem={({ item: user, index }) => (
+        <ListGroupItem index={index} rowCount={users.length}>
+          <PersonRow user={user} onPress={() => onSelect(user)} />
+        </ListGroupItem>
+      )}
+      onRefresh={query.refetch}
+      pagination={query}
+      contentContainerStyle={{ paddingTop: 0 }}
+      ListHeaderComponent={
+        <View className="gap-3 pb-2">
+          {header}
+          {totalCount > 0 && (
+            <Text role="heading" variant="eyebrow" tone="primary">
+              {formatCount(totalCount, 'person', 'people')}
+            </Text>
+          )}
+        </View>
+      }
+      // The loading and error states are inside the list, so that the filters stay reachable.
+      ListEmptyComponent={
+        <View className="-mx-page">
+          <QueryState
+            query={query}
+            skeleton={<ListSkeleton variant="rows" />}
+            errorTitle="Couldn’t load the people"
+          >
+            {() => (
+              <EmptyState
+                icon={MagnifyingGlassIcon}
+                title="No one matches"
+                message="Try another name or fewer filters."
+                action={{ label: 'Show everyone', variant: 'tinted', onPress: onClearFilters }}
+              />
+            )}
+          </QueryState>
+        </View>
+      }
+    />
+  );
+}
