@@ -54,6 +54,19 @@ test('a search without matches offers to show everyone', async () => {
   expect(screen.getByText('Maya Okafor')).toBeOnTheScreen();
 });
 
+test('a search shows its first matches until all are requested', async () => {
+  const namesakes = Array.from({ length: 7 }, (_, index) =>
+    buildRosterEntry({ id: `maya-${index}` }),
+  );
+  await renderAttendees(buildRoster({ entries: namesakes }));
+  fireEvent.changeText(screen.getByLabelText('Search attendees'), 'maya');
+  expect(screen.getAllByText('Maya Okafor')).toHaveLength(6);
+
+  await press('Show all 7');
+
+  expect(screen.getAllByText('Maya Okafor')).toHaveLength(7);
+});
+
 test('an event without registrations says so', async () => {
   await renderAttendees(buildRoster({ entries: [] }));
 

@@ -2,11 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { AttendeeRoster } from '@/api/rosters';
-import {
-  searchAttendees,
-  type Attendee,
-  type RegistrationStatus,
-} from '@/components/checkin/attendance';
+import type { Attendee, RegistrationStatus } from '@/components/checkin/attendance';
 import { AttendeeList } from '@/components/checkin/AttendeeList';
 import { NoAttendeesState } from '@/components/checkin/NoAttendeesState';
 import type { Attendance } from '@/components/checkin/useAttendance';
@@ -83,7 +79,8 @@ export function AttendeeBrowser({
   return (
     <>
       <AttendeeList
-        attendees={searchAttendees(attendeesWithStatus, searchQuery)}
+        attendees={attendeesWithStatus}
+        searchQuery={searchQuery}
         header={header}
         emptyState={
           <NoAttendeesState

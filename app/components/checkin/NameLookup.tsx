@@ -11,7 +11,7 @@ import { SearchField } from '@/components/inputs/SearchField';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 
-import { searchAttendees, type Attendee } from './attendance';
+import type { Attendee } from './attendance';
 import { AttendeeList } from './AttendeeList';
 import { NoAttendeesState } from './NoAttendeesState';
 import { ScannerStatus } from './ScannerStatus';
@@ -82,7 +82,9 @@ export function NameLookup({
             <AttendeeList
               // A new list starts at the top, where the result is.
               key={result?.id}
-              attendees={searchAttendees(attendees, searchQuery)}
+              attendees={attendees}
+              searchQuery={searchQuery}
+              isLookup
               header={cameraNotice && searchQuery === '' ? header : undefined}
               emptyState={
                 <NoAttendeesState
