@@ -1,6 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useShareFileMutation } from './files';
+import { useDeviceServices } from '@/device';
+
+import { api } from './client';
+
+// The device's own download gives up after 10 s without data on Android, and the server can take
+// that long to render thousands of tickets.
+const PRINTOUT_TIMEOUT_MS = 90_000;
 
 export interface Printout {
   event: { id: string; title: string };
@@ -9,17 +15,28 @@ export interface Printout {
   hostName?: string;
 }
 
-/** Downloads an event's PDF and opens the share sheet, which can also print it. */
+function fetchPrintout({ event, kind, hostName }: Printout): Promise<ArrayBuffer> {
+  const path = { event_id: event.id };
+  const options = { parseAs: 'arrayBuffer', timeoutMs: PRINTOUT_TIMEOUT_MS } as const;
+  return kind === 'schedule'
+    ? api.get('/events/{event_id}/schedule.pdf', {
+        params: { path, query: { hostName } },
+        ...options,
+      })
+    : api.get(`/events/{event_id}/${kind}.pdf`, { params: { path }, ...options });
+}
+
+/** Saves an event's PDF and opens the share sheet, which can also print it. */
 export function useSharePrintoutMutation(): UseMutationResult<void, Error, Printout> {
-  const { mutateAsync: shareFile } = useShareFileMutation();
+  const { files } = useDeviceServices();
   return useMutation({
-    mutationFn: ({ event, kind, hostName }) => {
-      const queryString = hostName ? `?hostName=${encodeURIComponent(hostName)}` : '';
-      return shareFile({
-        path: `/events/${event.id}/${kind}.pdf${queryString}`,
-        fileName: `${hostName ?? event.title} ${kind}.pdf`,
+    mutationFn: async (printout) => {
+      const file = await files.writeFile({
+        content: new Uint8Array(await fetchPrintout(printout)),
+        fileName: `${printout.hostName ?? printout.event.title} ${printout.kind}.pdf`,
         mimeType: 'application/pdf',
       });
+      await files.shareFile(file);
     },
   });
 }

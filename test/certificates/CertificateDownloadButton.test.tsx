@@ -37,6 +37,15 @@ test('a failed download shows an error, and the retry shares the file', async ()
   await waitFor(() => expect(device.files.shareFile).toHaveBeenCalledTimes(1));
 });
 
+test('a name that cannot be printed is explained', async () => {
+  const { device } = await renderScreen(BUTTON);
+  device.files.downloadFile.mockRejectedValueOnce(new DownloadError('/certificates', 409, null));
+
+  pressDownload();
+
+  expect(await screen.findByText(/characters that can’t be printed/)).toBeOnTheScreen();
+});
+
 test('the button is hidden when the school turns certificates off', async () => {
   await renderScreen(BUTTON, { user: buildUser({ school: buildSchool({ features: [] }) }) });
 

@@ -3,11 +3,19 @@ import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimp
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ApiError } from '@/api/ApiError';
 import { hasFeature, useCurrentUser } from '@/api/currentUser';
 import { getErrorMessage } from '@/api/errorMessages';
 import { useShareFileMutation } from '@/api/files';
 import { Button, type ButtonProps } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
+
+function describeDownloadError(error: Error | null): string {
+  // A download reports only its status, and `unprintable_name` is the route's only 409.
+  return error instanceof ApiError && error.status === 409
+    ? 'Your name has characters that can’t be printed. Please tell your school.'
+    : getErrorMessage(error);
+}
 
 interface CertificateDownloadButtonProps extends Pick<
   ButtonProps,
@@ -15,7 +23,7 @@ interface CertificateDownloadButtonProps extends Pick<
 > {
   certificateId: string;
   /** Names the file, and tells screen readers which certificate this is. */
-  eventTitle?: string;
+  eventTitle: string;
 }
 
 export function CertificateDownloadButton({
@@ -34,19 +42,19 @@ export function CertificateDownloadButton({
   const status = download.variables?.path === path ? download.status : 'idle';
   const hasFailed = status === 'error';
   const label = hasFailed ? 'Try again' : 'Download certificate';
-  const fileName = `${eventTitle ?? user.school.name} certificate.pdf`;
+  const fileName = `${eventTitle} certificate.pdf`;
   return (
     <View className={`max-w-full gap-1 ${hasFailed ? 'w-full' : ''} ${className}`}>
       {hasFailed && (
         <Notice
           tone="danger"
           title="Couldn’t download the certificate"
-          message={getErrorMessage(download.error)}
+          message={describeDownloadError(download.error)}
         />
       )}
       <Button
         label={label}
-        accessibilityLabel={eventTitle ? `${label}: ${eventTitle}` : label}
+        accessibilityLabel={`${label}: ${eventTitle}`}
         icon={hasFailed ? ArrowClockwiseIcon : DownloadSimpleIcon}
         size={size}
         variant={variant}

@@ -5,6 +5,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { StatusPill } from '@/components/feedback/StatusPill';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
+import { formatCount } from '@/lib/organize/formatCount';
 
 const MAX_NAME_COUNT = 5;
 
@@ -44,7 +45,7 @@ export function CertificateIssueSummary({
       {issuedCount > 0 ? (
         <Notice
           tone="success"
-          title={`${issuedCount} ${issuedCount === 1 ? 'certificate' : 'certificates'} issued`}
+          title={`${formatCount(issuedCount, 'certificate')} issued`}
           message="Ready to download in My events."
         />
       ) : (

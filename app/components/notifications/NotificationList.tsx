@@ -1,9 +1,11 @@
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { InboxNotification, useInboxQuery } from '@/api/notifications';
 import { useTimeZone } from '@/api/useTimeZone';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { RefreshFailureNotice } from '@/components/feedback/RefreshFailureNotice';
 import { DataList } from '@/components/layout/DataList';
 import { ListGroupItem } from '@/components/layout/ListGroup';
 import { SectionHeading } from '@/components/layout/SectionHeading';
@@ -37,7 +39,12 @@ export function NotificationList({ notifications, query }: NotificationListProps
       onRefresh={query.refetch}
       pagination={query}
       contentContainerStyle={{ paddingTop: 0 }}
-      ListHeaderComponent={NotificationPermissionNotice}
+      ListHeaderComponent={
+        <View className="gap-3">
+          <RefreshFailureNotice query={query} />
+          <NotificationPermissionNotice />
+        </View>
+      }
       renderItem={({ item: { notification, index, rowCount } }) => (
         <>
           {index === 0 && (

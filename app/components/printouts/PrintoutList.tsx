@@ -11,6 +11,19 @@ import { ListGroup } from '@/components/layout/ListGroup';
 
 import { PrintoutRow } from './PrintoutRow';
 
+function TicketsRow({ event }: { event: EventDetail }): ReactElement {
+  const hasSeatHolders = event.seatsLeft < (event.capacity ?? 0);
+  return (
+    <PrintoutRow
+      title="Tickets"
+      subtitle={hasSeatHolders ? 'Eight to a page, ready to cut out' : 'Nobody has a seat yet'}
+      icon={TicketIcon}
+      isDisabled={!hasSeatHolders}
+      printout={{ event, kind: 'tickets' }}
+    />
+  );
+}
+
 function HostScheduleGroup({ event }: { event: EventDetail }): ReactElement | null {
   const hostNames = [...new Set(event.sessions.flatMap(({ hostName }) => hostName ?? []))].sort();
   if (hostNames.length === 0) return null;
@@ -49,13 +62,7 @@ export function PrintoutList({ eventId }: { eventId: string }): ReactElement {
               icon={ListChecksIcon}
               printout={{ event, kind: 'attendees' }}
             />
-            <PrintoutRow
-              title="Tickets"
-              subtitle="Eight to a page, ready to cut out"
-              icon={TicketIcon}
-              isDisabled={event.seatsLeft === (event.capacity ?? 0)}
-              printout={{ event, kind: 'tickets' }}
-            />
+            <TicketsRow event={event} />
           </ListGroup>
           <HostScheduleGroup event={event} />
         </>

@@ -8,6 +8,11 @@ import { Spinner } from '@/components/feedback/Spinner';
 import { Icon } from '@/components/icons/Icon';
 import { ListRow, type ListRowProps } from '@/components/layout/ListRow';
 
+const ERROR_MESSAGES = {
+  no_tickets: 'Nobody has a seat at this event.',
+  no_hosts: 'This host no longer has any appointments.',
+};
+
 interface PrintoutRowProps extends Pick<
   ListRowProps,
   'title' | 'subtitle' | 'icon' | 'isDisabled'
@@ -35,7 +40,7 @@ export function PrintoutRow({ printout, isDisabled, ...rowProps }: PrintoutRowPr
         <Notice
           tone="danger"
           className="mx-3 mb-3"
-          message={getErrorMessage(error)}
+          message={getErrorMessage(error, ERROR_MESSAGES)}
           action={{ label: 'Try again', onPress: () => sharePrintout(printout) }}
         />
       )}

@@ -16,7 +16,7 @@ export function PrintoutSheet({ eventId, isOpen, onClose }: PrintoutSheetProps):
       isOpen={isOpen}
       onClose={onClose}
       title="Print or share"
-      subtitle="These PDFs name attendees, so each export is logged."
+      subtitle="Each export is recorded in the audit log."
     >
       <PrintoutList eventId={eventId} />
     </Sheet>

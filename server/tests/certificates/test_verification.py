@@ -6,6 +6,7 @@ from belltower.clock import get_current_time
 from belltower.services.certificate_revocation import revoke_ineligible_certificates
 from belltower.services.certificate_verification import VERIFICATION_LIMIT
 from belltower.services.rate_limits import enforce_rate_limit
+from belltower.services.verify_codes import parse_verify_code
 
 UNKNOWN_CODE = "AAAA-AAAA-AAAA-AAAA"
 
@@ -28,6 +29,10 @@ def test_page_omits_last_name(anonymous_client, page_path):
 
 def test_code_matches_in_lower_case_without_separators(anonymous_client, page_path):
     assert anonymous_client.get(page_path.lower().replace("-", "")).status_code == 200
+
+
+def test_digits_typed_for_similar_letters_are_corrected():
+    assert parse_verify_code("018A-AAAA-AAAA-AAAA") == "OIBA-AAAA-AAAA-AAAA"
 
 
 def test_markup_in_title_is_escaped(store, event, anonymous_client, page_path):
