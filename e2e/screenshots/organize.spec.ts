@@ -52,6 +52,9 @@ async function captureSheet(page: Page, name: string) {
   await captureScreen(page, name);
 }
 
+// Each test captures up to twelve states, with an accessibility check of each.
+test.slow();
+
 test('the Organize tab and its sheets', async ({ createUser, openApp }) => {
   const staff = await createUser(ORGANIZER);
   const event = await createFestival(staff);
