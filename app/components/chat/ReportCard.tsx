@@ -52,7 +52,12 @@ export function ReportCard({ report }: { report: MessageReport }): ReactElement 
             onPress={() => hideMessage(message)}
           />
         )}
-        <Button {...buttonProps} label="Dismiss" variant="secondary" onPress={() => dismissReport(report)} />
+        <Button
+          {...buttonProps}
+          label="Dismiss"
+          variant="secondary"
+          onPress={() => dismissReport(report)}
+        />
       </ButtonRow>
       <View className="-my-2 flex-row flex-wrap justify-around">
         {authorId && authorName && !message.isAuthorStaff && !isAuthorMuted && (
@@ -63,7 +68,12 @@ export function ReportCard({ report }: { report: MessageReport }): ReactElement 
             onPress={() => muteUser(channelId, { id: authorId, name: authorName })}
           />
         )}
-        <Button label="Open chat" variant="text" size="medium" onPress={() => navigation.navigate('Channel', { channelId })} />
+        <Button
+          label="Open chat"
+          variant="text"
+          size="medium"
+          onPress={() => navigation.navigate('Channel', { channelId })}
+        />
       </View>
     </Card>
   );

@@ -40,7 +40,8 @@ export function ChannelScreen({ route }: StaticScreenProps<{ channelId: string }
   useReadMark(channelId, historyQuery.data);
 
   // A channel has its event's ID.
-  const openEvent = (): void => navigation.navigate('EventDetail', { eventId: channelId }, { pop: true });
+  const openEvent = (): void =>
+    navigation.navigate('EventDetail', { eventId: channelId }, { pop: true });
 
   return (
     // The keyboard covers the home bar, so the composer's inset is taken off.

@@ -1,7 +1,9 @@
 """Handles the handshake and the frames that a client sends. Needs an application context."""
 
+from gevent.lock import Semaphore
+
 from belltower.database import begin_transaction
-from belltower.errors import ConflictError
+from belltower.errors import ConflictError, ServiceUnavailableError
 from belltower.models.auth_session import AuthSession
 from belltower.realtime.connection import Connection, SocketIdentity
 from belltower.realtime.hub import hub
@@ -22,13 +24,24 @@ from belltower.services.event_visibility import get_visible_event
 from belltower.services.lookup import get_by_id
 from belltower.services.socket_delivery import deliver_pending_changes, serialize_message_frame
 
+HANDSHAKE_QUEUE_TIMEOUT_SECONDS = 10
+
+# When a whole school reconnects, handshakes take one pooled connection between them. The others
+# stay free for requests, and for the sockets that are already open.
+_handshake_lock = Semaphore()
+
 
 def authenticate_socket(access_token: str) -> SocketIdentity:
     auth_session_id = decode_access_token(access_token)
-    with begin_transaction():
-        user = authenticate_session(auth_session_id)
-        expires_at = get_by_id(AuthSession, auth_session_id).expires_at
-        return SocketIdentity(auth_session_id, expires_at, user.id, user.role, user.is_admin)
+    if not _handshake_lock.acquire(timeout=HANDSHAKE_QUEUE_TIMEOUT_SECONDS):
+        raise ServiceUnavailableError("service_unavailable", "too many handshakes are waiting")
+    try:
+        with begin_transaction():
+            user = authenticate_session(auth_session_id)
+            expires_at = get_by_id(AuthSession, auth_session_id).expires_at
+    finally:
+        _handshake_lock.release()
+    return SocketIdentity(auth_session_id, expires_at, user.id, user.role, user.is_admin)
 
 
 def handle_frame(connection: Connection, client_frame: ClientFrame) -> None:
