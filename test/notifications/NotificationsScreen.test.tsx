@@ -46,7 +46,11 @@ test.each([
 
 test('opening a row marks it as read', async () => {
   respondWithRows(buildNotification());
-  fakeApi.respond('post', '/notifications/{notification_id}/read', () => respondWithRows(READ_ROW));
+  fakeApi.respond(
+    'post',
+    '/notifications/{notification_id}/read',
+    () => void respondWithRows(READ_ROW),
+  );
   await renderScreen(<NotificationsScreen />);
 
   fireEvent.press(await screen.findByRole('button', { name: /^Unread, You have a seat/ }));
@@ -56,7 +60,7 @@ test('opening a row marks it as read', async () => {
 
 test('Mark all read stops at the newest row on screen', async () => {
   respondWithRows(buildNotification());
-  fakeApi.respond('post', '/notifications/read', () => respondWithRows(READ_ROW));
+  fakeApi.respond('post', '/notifications/read', () => void respondWithRows(READ_ROW));
   await renderScreen(<NotificationsScreen />);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Mark all read' }));
