@@ -18,15 +18,17 @@ import {
 import { formatDay, formatTimeRange } from '@/lib/schoolTime';
 import { useIsLargeText } from '@/theme/fontScale';
 
-export function AttendanceSummary({ attendance }: { attendance: Attendance }): ReactElement {
+/** Omitted at large font scales, where it would push the buttons after it off the screen. */
+export function AttendanceSummary({ attendance }: { attendance: Attendance }): ReactElement | null {
   const isLargeText = useIsLargeText();
   const timeZone = useTimeZone();
+  if (isLargeText) return null;
   const { startAt, endAt } = getAttendanceTimes(attendance);
   const venue = getAttendanceVenue(attendance);
   return (
     <Card padding="compact" className="gap-3">
       <View className="flex-row gap-3">
-        {!isLargeText && <EventThumbnail event={attendance.event} />}
+        <EventThumbnail event={attendance.event} />
         <View className="flex-1 justify-center gap-1">
           <Text variant="cardTitle">{attendance.event.title}</Text>
           <IconText icon={CalendarBlankIcon}>

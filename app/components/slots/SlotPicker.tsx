@@ -31,6 +31,19 @@ export function SlotPicker({ form, onRefresh }: SlotPickerProps): ReactElement {
   const [searchQuery, setSearchQuery] = useState('');
   const [expandedHostName, setExpandedHostName] = useState(hosts.at(0)?.hostName);
   const selectedCount = form.selectedSessions.length;
+  // At large font scales a fixed bar with a notice would cover the slots, so it ends the list.
+  const footer = (
+    <>
+      <EventClashWarning form={form} />
+      <RegistrationProblem form={form} />
+      {selectedCount > 0 && (
+        <Text variant="label" tone="secondary" className="text-center">
+          {selectedCount === 1 ? '1 time chosen' : `${selectedCount} times chosen`}
+        </Text>
+      )}
+      <ConfirmRegistrationButton form={form} />
+    </>
+  );
   return (
     <>
       <DataList
@@ -59,7 +72,6 @@ export function SlotPicker({ form, onRefresh }: SlotPickerProps): ReactElement {
               Pick one time with each person you’d like to see. We keep five minutes between them.
             </Text>
             <WaitlistNotice form={form} />
-            {isLargeText && <EventClashWarning form={form} />}
             {hosts.length >= SEARCHABLE_HOST_COUNT && (
               <SearchField
                 label="Search by name or room"
@@ -69,20 +81,12 @@ export function SlotPicker({ form, onRefresh }: SlotPickerProps): ReactElement {
             )}
           </View>
         }
+        ListFooterComponent={isLargeText ? <View className="gap-3 pt-3">{footer}</View> : null}
         ListEmptyComponent={
           <EmptyState icon={MagnifyingGlassIcon} title="No matches" message="Try another name." />
         }
       />
-      <BottomBar>
-        {!isLargeText && <EventClashWarning form={form} />}
-        <RegistrationProblem form={form} />
-        {!isLargeText && selectedCount > 0 && (
-          <Text variant="label" tone="secondary" className="text-center">
-            {selectedCount === 1 ? '1 time chosen' : `${selectedCount} times chosen`}
-          </Text>
-        )}
-        <ConfirmRegistrationButton form={form} />
-      </BottomBar>
+      {!isLargeText && <BottomBar>{footer}</BottomBar>}
     </>
   );
 }
