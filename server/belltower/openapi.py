@@ -80,6 +80,8 @@ def _describe_operation(operation: JsonObject, view: JsonObject) -> None:
     for parameter in operation.get("parameters", []):
         if parameter["in"] == "path" and parameter["name"].endswith("_id"):
             parameter["schema"] = {"type": "string", "format": "uuid"}
+    # APIFlask declares a JSON body for every status but 204.
+    operation["responses"].get("302", {}).pop("content", None)
     operation["responses"].update({"4XX": ERROR_RESPONSE, "503": ERROR_RESPONSE})
 
 
