@@ -48,6 +48,18 @@ test('a search without results says so', async () => {
   expect(await screen.findByRole('heading', { name: 'No one matches' })).toBeOnTheScreen();
 });
 
+test('a pending search does not show the previous one’s empty result', async () => {
+  await renderPeople();
+  fakeApi.respond('get', '/users', { ...buildPage([]), totalCount: 0 });
+  fireEvent.changeText(await screen.findByLabelText('Name or email'), 'zzz');
+  await screen.findByText('No one matches');
+  fakeApi.stall('get', '/users');
+
+  fireEvent.changeText(screen.getByLabelText('Name or email'), 'dana');
+
+  expect(screen.queryByText('No one matches')).toBeNull();
+});
+
 test('an added parent can be given a code at once', async () => {
   await renderPeople();
   fakeApi.respond('post', '/users', buildSchoolUser());

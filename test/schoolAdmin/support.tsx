@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AdminPeopleScreen } from '@/screens/schoolAdmin/AdminPeopleScreen';
 import { buildPage } from '@test/factories/pages';
@@ -7,7 +7,8 @@ import { fakeApi } from '@test/support/environment';
 import { renderScreen } from '@test/support/renderScreen';
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 export function renderPeople(user = buildSchoolUser()) {

@@ -54,7 +54,13 @@ export function PeopleList({
       ListEmptyComponent={
         <View className="-mx-page">
           <QueryState
-            query={query}
+            query={{
+              // An earlier search's empty result says nothing about the current one.
+              data: query.isPlaceholderData ? undefined : query.data,
+              error: query.error,
+              isFetching: query.isFetching,
+              refetch: query.refetch,
+            }}
             skeleton={<ListSkeleton variant="rows" />}
             errorTitle="Couldn’t load the people"
           >

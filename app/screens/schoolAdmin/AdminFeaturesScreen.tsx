@@ -53,7 +53,7 @@ export function AdminFeaturesScreen(): ReactElement {
             feature="chat"
             icon={ChatCircleIcon}
             title="Chat"
-            subtitle="Questions and answers for each event"
+            subtitle="Questions about each event"
           />
           <FeatureSwitch
             feature="certificates"
