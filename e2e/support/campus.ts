@@ -27,8 +27,8 @@ export function getMapSearchField(page: Page) {
   return page.getByRole('searchbox', { name: 'Search rooms, halls and buildings' });
 }
 
-export async function openVenueBySearch(page: Page, name: string) {
-  await getMapSearchField(page).fill(name);
+export async function openVenueBySearch(page: Page, name: string, query = name) {
+  await getMapSearchField(page).fill(query);
   await page.getByRole('region', { name: 'Search results' }).getByRole('button', { name }).click();
   return page.getByRole('region', { name });
 }

@@ -79,7 +79,7 @@ describe('clusters', () => {
     const venues = [room, sameSpotRoom, field];
     const expansionZoom = listGroups(venues, 12)[0]?.expansionZoom ?? 0;
 
-    const groups = listGroups(venues, expansionZoom + 0.5);
+    const groups = listGroups(venues, expansionZoom);
 
     expect(groups).toMatchObject([
       { venues: [room, sameSpotRoom], expansionZoom: null },

@@ -19,8 +19,6 @@ import { useUserPosition } from './useUserPosition';
 import { useVenueMarkers } from './useVenueMarkers';
 
 const PANEL_HEIGHT_RATIO = 0.56;
-/** Keeps rounding from leaving the map just short of the zoom that splits a cluster. */
-const EXPANSION_ZOOM_MARGIN = 0.5;
 const DARK_PLAN_OPACITY = 0.7;
 
 interface CampusMapProps {
@@ -58,7 +56,7 @@ export function CampusMap({
   function openGroup({ coordinate, expansionZoom, venues: groupVenues }: VenueGroup<Venue>): void {
     const [firstVenue] = groupVenues;
     if (expansionZoom !== null) {
-      camera.focusCoordinate(coordinate, expansionZoom + EXPANSION_ZOOM_MARGIN);
+      camera.focusCoordinate(coordinate, expansionZoom);
     } else if (firstVenue && groupVenues.length === 1) {
       changeSelection({ kind: 'venue', venueId: firstVenue.id });
     } else {

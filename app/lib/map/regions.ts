@@ -23,7 +23,7 @@ export const TILE_SIZE_POINTS = 256;
 const MIN_FITTED_SPAN_DEGREES = 0.002;
 const CAMPUS_RADIUS_METERS = 2000;
 /** Leaves room for the pins and for the buildings around them. */
-const CAMPUS_MARGIN_FACTOR = 1.8;
+const CAMPUS_MARGIN_FACTOR = 2;
 
 /** Returns the web-map zoom level at which `region` fills `widthPoints`. */
 export function getZoom(region: Region, widthPoints: number): number {

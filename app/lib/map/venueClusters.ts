@@ -3,7 +3,7 @@ import Supercluster from 'supercluster';
 import { getVenueCoordinate, type Coordinate } from './coordinates';
 import { getZoom, TILE_SIZE_POINTS, type Region } from './regions';
 
-const CLUSTER_RADIUS_POINTS = 48;
+const CLUSTER_RADIUS_POINTS = 56;
 /** The closest zoom that Apple Maps and Google Maps reach everywhere. */
 const MAX_CLUSTER_ZOOM = 19;
 
@@ -45,7 +45,7 @@ export function createVenueClusterer<Venue extends LocatedVenue>(
 
   return (region, widthPoints) =>
     index
-      .getClusters(getSurroundingBox(region), getZoom(region, widthPoints))
+      .getClusters(getSurroundingBox(region), Math.round(getZoom(region, widthPoints)))
       .map(({ properties, geometry }) =>
         'cluster_id' in properties
           ? describeCluster(properties.cluster_id, geometry.coordinates)

@@ -26,7 +26,7 @@ function PlanUploadPrompt(): ReactElement {
       <EmptyState
         icon={MapTrifoldIcon}
         title="Put your own plan on the map"
-        message="Choose a drawing of the campus with north at the top: a JPEG, PNG or WebP image of up to 10 MB. Only your school can see it."
+        message="Choose a JPEG, PNG or WebP image of up to 10 MB, with north at the top. Only your school can see it."
         action={{
           label: 'Choose image',
           icon: UploadSimpleIcon,

@@ -9,7 +9,7 @@ from dev.seed.venues import BUILDING_COORDINATES, OUTDOOR_VENUES
 
 METERS_PER_LATITUDE_DEGREE = 111_080
 METERS_PER_LONGITUDE_DEGREE = 82_400
-BOUNDS = PlanBoundsInput(north=42.3433, south=42.3362, east=-71.2071, west=-71.2129)
+BOUNDS = PlanBoundsInput(north=42.3433, south=42.3362, east=-71.2057, west=-71.2143)
 COORDINATES = BUILDING_COORDINATES | {name: (lat, lng) for name, lat, lng, _ in OUTDOOR_VENUES}
 
 GROUND_COLOR = "#EDE9E2"
@@ -28,6 +28,7 @@ TREE_POSITIONS = (
     *((x, -168) for x in (-200, -168, -136, -104, -72, -40)),
     *((x, y) for x in (-208, 208) for y in (-90, -60, -30, 156, 186, 216)),
     *((x, 322) for x in (-200, -168, -136, -104, -72, -40)),
+    *((side * x, y) for side in (-1, 1) for x, y in ((262, -120), (300, 50), (270, 240))),
     *((-190, -255), (-160, -275), (-55, -262), (60, -258), (92, -276), (180, -260)),
     *((-185, 400), (-160, 432), (-42, 440), (60, 440), (150, 392), (186, 420)),
 )
@@ -67,13 +68,13 @@ def _draw_parkland(canvas: PlanCanvas) -> None:
 def _draw_paths(canvas: PlanCanvas) -> None:
     canvas.draw_line((0, -215), (0, 500), 14, PATH_COLOR)
     for y, width in ((0, 14), (122, 11), (348, 9)):
-        canvas.draw_line((-250, y), (250, y), width, PATH_COLOR)
+        canvas.draw_line((-360, y), (360, y), width, PATH_COLOR)
     for y in (-61, 61, 183):
         canvas.draw_line((-40, y), (40, y), 7, PATH_COLOR)
     canvas.draw_line((-40, 268), (40, 268), 7, PATH_COLOR)
     canvas.draw_circle((0, 0), 28, PATH_COLOR)
     canvas.draw_circle((0, 0), 20, None, WALL_COLOR)
-    canvas.draw_line((-250, -215), (250, -215), 26, WHITE_COLOR)
+    canvas.draw_line((-360, -215), (360, -215), 26, WHITE_COLOR)
     canvas.draw_label((-110, -215), "Northfield Road", 10, LABEL_COLOR)
 
 
