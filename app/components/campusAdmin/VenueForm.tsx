@@ -89,27 +89,25 @@ export function VenueForm({
         rules={FIELD_RULES.name}
       />
       <View className="gap-1">
-        <FieldRow>
-          <FormTextField
-            control={control}
-            name="building"
-            label="Building"
-            placeholder="Optional"
-            autoCapitalize="words"
-            rules={FIELD_RULES.building}
-          />
-          <FormTextField
-            control={control}
-            name="floor"
-            label="Floor"
-            placeholder="Optional"
-            rules={FIELD_RULES.floor}
-          />
-        </FieldRow>
+        <FormTextField
+          control={control}
+          name="building"
+          label="Building"
+          placeholder="Optional"
+          autoCapitalize="words"
+          rules={FIELD_RULES.building}
+        />
         {building !== venue?.building && (
           <BuildingSuggestions venues={venues} typedBuilding={building} onSelect={copyBuilding} />
         )}
       </View>
+      <FormTextField
+        control={control}
+        name="floor"
+        label="Floor"
+        placeholder="Optional"
+        rules={FIELD_RULES.floor}
+      />
       <Field label="Tap the map to place the pin">
         <CoordinatePicker
           accessibilityLabel="Venue position"
