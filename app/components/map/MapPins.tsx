@@ -6,15 +6,17 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon } from '@/components/icons/Icon';
 import { Text } from '@/components/text/Text';
 import { ELEVATION } from '@/theme/elevation';
+import { useIsLargeText } from '@/theme/fontScale';
 import { ICON_SIZES } from '@/theme/sizing';
 import { useTheme } from '@/theme/ThemeProvider';
 
 export function VenueGroupPin({ venueCount }: { venueCount: number }): ReactElement {
+  const isLargeText = useIsLargeText();
   // The padding completes the touch target, and keeps the shadow inside Android's marker bitmap.
   return (
     <View className="p-1">
       <View
-        className="min-h-9 min-w-9 items-center justify-center rounded-full border-2 border-on-fill bg-primary px-1.5"
+        className={`items-center justify-center rounded-full border-2 border-on-fill bg-primary px-1.5 ${isLargeText ? 'min-h-11 min-w-11' : 'min-h-9 min-w-9'}`}
         style={ELEVATION.control}
       >
         {venueCount === 1 ? (

@@ -1,13 +1,33 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { DoorIcon } from 'phosphor-react-native/src/icons/Door';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 
 import type { Venue } from '@/api/venues';
 import { DataList } from '@/components/layout/DataList';
 import { ListGroupItem } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
 import { formatVenueLocation } from '@/lib/venueSearch';
+
+/** Each keystroke renders the rows that are drawn ahead, so there is only one. */
+const DRAW_DISTANCE_POINTS = 64;
+
+interface VenueRowProps {
+  venue: Venue;
+  subtitle: string;
+  onPress: (venue: Venue) => void;
+}
+
+const VenueRow = memo(function VenueRow({ venue, subtitle, onPress }: VenueRowProps): ReactElement {
+  return (
+    <ListRow
+      icon={venue.building ? DoorIcon : MapPinIcon}
+      title={venue.name}
+      subtitle={subtitle}
+      onPress={() => onPress(venue)}
+    />
+  );
+});
 
 interface VenueListProps extends Pick<
   FlashListProps<Venue>,
@@ -34,12 +54,7 @@ export function VenueList({
   const renderVenue = useCallback(
     ({ item: venue, index }: { item: Venue; index: number }) => (
       <ListGroupItem index={index} rowCount={venues.length}>
-        <ListRow
-          icon={venue.building ? DoorIcon : MapPinIcon}
-          title={venue.name}
-          subtitle={formatSubtitle(venue)}
-          onPress={() => onVenuePress(venue)}
-        />
+        <VenueRow venue={venue} subtitle={formatSubtitle(venue)} onPress={onVenuePress} />
       </ListGroupItem>
     ),
     [venues.length, formatSubtitle, onVenuePress],
@@ -50,6 +65,7 @@ export function VenueList({
       ref={listRef}
       data={venues}
       hasRowGap={false}
+      drawDistance={DRAW_DISTANCE_POINTS}
       renderItem={renderVenue}
       {...listProps}
     />
