@@ -58,7 +58,8 @@ def _remind_school_admins(school_id: UUID, now: datetime) -> None:
         for requester in requesters:
             requester.deletion_reminded_at = now
         is_overdue = any(user.deletion_due_at and user.deletion_due_at < now for user in requesters)
-        count_text = "1 request is" if len(requesters) == 1 else f"{len(requesters)} requests are"
+        pending_count = db_session.scalar(select(func.count(User.id)).where(IS_DELETION_PENDING))
+        count_text = "1 request is" if pending_count == 1 else f"{pending_count} requests are"
         notify_users(
             list_active_admin_ids(),
             NotificationKind.DELETION_REQUEST,

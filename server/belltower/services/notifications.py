@@ -40,6 +40,8 @@ def notify_users(
         literal(event_id, Uuid),
         literal(chat_message_id, Uuid),
     ).where(is_recipient)
+    # The foreign key takes this lock anyway. Taking it here skips a user who is being deleted.
+    inbox_rows = inbox_rows.with_for_update(read=True, key_share=True)
     column_names = [
         "id",
         "school_id",

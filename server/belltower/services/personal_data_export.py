@@ -1,4 +1,7 @@
-"""A copy of what the server stores about one user."""
+"""A copy of what the server stores about one user.
+
+Reports about the user are left out, because their time could identify the reporter.
+"""
 
 from datetime import timedelta
 from typing import Any
@@ -27,7 +30,8 @@ from belltower.schemas.me import ExportedRows, PersonalDataExport
 from belltower.services.audit import record_audit_entry
 from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 
-EXPORT_LIMIT = RateLimit("personal_data_export", 5, timedelta(minutes=1))
+# Each export adds an entry to the audit log that admins read.
+EXPORT_LIMIT = RateLimit("personal_data_export", 5, timedelta(hours=1))
 EVENT_TITLE = Event.title.label("event")
 
 Statement = Select[*tuple[Any, ...]]
@@ -61,6 +65,9 @@ def _select_account(user_id: UUID) -> Statement:
 
 def _select_activity(user_id: UUID) -> dict[str, Statement]:
     is_actor = AuditEntry.actor_id == user_id
+    is_subject = (AuditEntry.subject_user_id == user_id) & (
+        AuditEntry.action != AuditAction.REPORT_DISMISSED
+    )
     return {
         "devices": select(AuthSession.created_at, AuthSession.expires_at)
         .add_columns(PushToken.token.label("push_token"))
@@ -76,7 +83,7 @@ def _select_activity(user_id: UUID) -> dict[str, Statement]:
         .order_by(Notification.created_at),
         "audit_entries": select(AuditEntry.action, AuditEntry.created_at)
         .add_columns(is_actor.label("is_own_action"))
-        .where(is_actor | (AuditEntry.subject_user_id == user_id))
+        .where(is_actor | is_subject)
         .order_by(AuditEntry.created_at),
     }
 
@@ -112,7 +119,6 @@ def _select_attendance(user_id: UUID) -> dict[str, Statement]:
 
 
 def _select_chat(user_id: UUID) -> dict[str, Statement]:
-    """Reports about the user are left out, because their time could identify the reporter."""
     return {
         "chat_messages": select(EVENT_TITLE, ChatMessage.text, ChatMessage.sent_at)
         .add_columns(ChatMessage.is_announcement, ChatMessage.state)

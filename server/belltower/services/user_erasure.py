@@ -1,30 +1,29 @@
 """Removes a user's personal data from every table."""
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, func, select, update
 
 from belltower.clock import get_current_time
 from belltower.database import db_session
 from belltower.models.authorization_code import AuthorizationCode
 from belltower.models.certificate import Certificate
+from belltower.models.enums import Role
 from belltower.models.event_session import EventSession
 from belltower.models.notification import Notification
 from belltower.models.registration import Registration
 from belltower.models.user import User
 from belltower.services.auth_sessions import revoke_user_sessions
 from belltower.services.chat_erasure import remove_user_messages
-from belltower.services.seats import release_future_registrations
+from belltower.services.seats import lock_event, release_future_registrations
 from belltower.services.sign_in_codes import revoke_sign_in_codes
 
 DELETED_USER_NAME = "Deleted user"
-DELETED_HOST_NAME = "Former staff member"
 
 
 def erase_user(user: User) -> None:
     """Erase a user from `lock_user`. Registrations keep the anonymous row, so counts stay."""
     release_future_registrations(user.id)
+    _anonymize_hosted_sessions(user)
     remove_user_messages(user.id)
-    if user.is_staff:
-        _anonymize_hosted_sessions(user)
     _anonymize_account(user)
     # Changing the unique columns waits for every transaction that is inserting a row for the
     # user, so the deletions below see those rows. It comes after the event and channel locks.
@@ -38,11 +37,20 @@ def erase_user(user: User) -> None:
 
 
 def _anonymize_hosted_sessions(user: User) -> None:
-    db_session.execute(
-        update(EventSession)
-        .where(EventSession.host_name == user.name)
-        .values(host_name=DELETED_HOST_NAME)
-    )
+    """A host is typed as text, so the name is kept while another staff member also has it."""
+    name = func.lower(user.name)
+    if db_session.scalar(
+        select(User.id).where(
+            func.lower(User.name) == name, User.role == Role.STAFF, User.id != user.id
+        )
+    ):
+        return
+    is_hosted = func.lower(EventSession.host_name) == name
+    event_ids = db_session.scalars(select(EventSession.event_id).where(is_hosted).distinct())
+    for event_id in sorted(event_ids):
+        # An editor that loaded the earlier version would otherwise save the name again.
+        lock_event(event_id).version += 1
+    db_session.execute(update(EventSession).where(is_hosted).values(host_name=DELETED_USER_NAME))
 
 
 def _anonymize_account(user: User) -> None:

@@ -141,3 +141,13 @@ def test_overdue_request_is_reminded_daily(app, factory, admin_client, store, ti
     run_reminder_job(app)
 
     assert store.count_rows(Notification, user_id=admin_client.user.id) == 2
+
+
+def test_reminder_counts_every_open_request(app, factory, admin_client, store):
+    create_requester(factory, days_ago=7)
+    create_requester(factory, days_ago=1)
+
+    run_reminder_job(app)
+
+    (notification,) = store.list_rows(Notification, user_id=admin_client.user.id)
+    assert notification.body.startswith("2 requests are waiting")

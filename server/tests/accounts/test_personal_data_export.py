@@ -1,5 +1,9 @@
+from datetime import timedelta
+
+from belltower.clock import get_current_time
 from belltower.models.audit_entry import AuditEntry
 from tests.support.assertions import get_error
+from tests.support.chat import create_message, create_registered_client
 from tests.support.personal_data import EMAIL, MESSAGE_TEXT, NAME, PUSH_TOKEN
 
 
@@ -50,8 +54,23 @@ def test_export_is_an_audited_download(student_client, store):
     assert store.count_rows(AuditEntry, action="personal_data_exported") == 1
 
 
-def test_sixth_export_in_a_minute_is_rate_limited(student_client):
+def test_sixth_export_in_an_hour_is_rate_limited(student_client, time_machine):
+    time_machine.move_to(get_current_time())
     for _ in range(5):
         student_client.get("/me/export")
+        time_machine.shift(timedelta(minutes=10))
 
     assert get_error(student_client.get("/me/export")) == (429, "rate_limited")
+
+
+def test_export_does_not_reveal_a_dismissed_report(factory, student_client, staff_client):
+    event = factory.create_event()
+    author_client = create_registered_client(factory, event)
+    message = create_message(factory, event, author_client.user)
+    student_client.post(f"/messages/{message.id}/reports", json={"reason": "bullying"})
+    (report,) = staff_client.get("/message-reports").json["items"]
+    staff_client.post(f"/message-reports/{report['id']}/dismiss")
+
+    entries = author_client.get("/me/export").json["auditEntries"]
+
+    assert [entry["action"] for entry in entries] == ["personal_data_exported"]

@@ -2,7 +2,7 @@ import pytest
 
 from belltower.models.certificate import Certificate
 from belltower.models.registration import Registration
-from tests.support.assertions import assert_seat_invariants
+from tests.support.assertions import assert_seat_invariants, get_error
 from tests.support.chat import create_message
 from tests.support.personal_data import EMAIL, MESSAGE_TEXT, NAME, PUSH_TOKEN, SSO_SUBJECT
 from tests.support.sign_in import build_google_claims
@@ -97,3 +97,35 @@ def test_deleted_member_who_signs_in_again_is_a_new_user(factory, flow, delete_u
 
     assert me["id"] != str(client.user.id)
     assert me["role"] == "student"
+
+
+@pytest.mark.parametrize(("role", "host_name"), [("student", NAME), ("staff", NAME.upper())])
+def test_host_name_is_replaced_for_any_role_and_letter_case(
+    factory, delete_user, engine, role, host_name
+):
+    factory.create_event([factory.build_session(host_name=host_name)])
+
+    delete_user(factory.create_client(role=role, name=NAME))
+
+    assert find_text_in_tables(engine, NAME) == []
+
+
+def test_host_name_of_a_remaining_teacher_is_kept(factory, delete_user, store):
+    factory.create_user("staff", name=NAME)
+    event = factory.create_event([factory.build_session(host_name=NAME)])
+
+    delete_user(factory.create_client(role="staff", name=NAME))
+
+    assert store.reload(event.sessions[0]).host_name == NAME
+
+
+def test_editor_opened_before_the_deletion_cannot_restore_the_host_name(
+    factory, delete_user, staff_client
+):
+    event = factory.create_event([factory.build_session(host_name=NAME)])
+    opened_event = staff_client.get(f"/events/{event.id}").json
+    delete_user(factory.create_client(role="staff", name=NAME))
+
+    response = staff_client.patch(f"/events/{event.id}", json=opened_event)
+
+    assert get_error(response) == (409, "version_conflict")
