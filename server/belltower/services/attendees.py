@@ -21,6 +21,7 @@ from belltower.schemas.attendees import (
     RosterEntry,
 )
 from belltower.services.checkin_conflicts import list_conflicts
+from belltower.services.display_names import get_email_local_part
 from belltower.services.lookup import get_by_id
 from belltower.services.pagination import fetch_page
 from belltower.services.search import build_search_condition
@@ -85,7 +86,7 @@ def get_attendee_roster(event_id: UUID) -> AttendeeRoster:
         RosterEntry(
             id=row_id,
             name=name,
-            email_local_part=(email or "").partition("@")[0],
+            email_local_part=get_email_local_part(email),
             role=role,
             status=status,
             session_indexes=sorted(

@@ -4,9 +4,9 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 
 from belltower.models.school import School
+from belltower.schemas.users import MAX_NAME_LENGTH
 
 ENTRA_ORG_CLAIM = "tid"
-MAX_NAME_LENGTH = 120
 
 Claims = Mapping[str, object]
 
@@ -29,11 +29,7 @@ def get_member_identity(school: School, claims: Claims) -> MemberIdentity | None
     if not (local_part and email.isascii() and domain.lower() in school.allowed_domains):
         return None
     name = " ".join(_get_text(claims, "name").split())[:MAX_NAME_LENGTH]
-    return MemberIdentity(str(claims["sub"]), email.lower(), name or get_fallback_name(email))
-
-
-def get_fallback_name(email: str) -> str:
-    return email.partition("@")[0].lower()
+    return MemberIdentity(str(claims["sub"]), email.lower(), name or local_part.lower())
 
 
 def _get_text(claims: Claims, claim_name: str) -> str:

@@ -5,7 +5,8 @@ from sqlalchemy import ColumnElement, select
 from belltower.database import db_session
 from belltower.models.school import School
 from belltower.models.user import User
-from belltower.services.membership import MemberIdentity, get_fallback_name
+from belltower.services.display_names import get_email_local_part
+from belltower.services.membership import MemberIdentity
 
 
 def find_or_create_user(school: School, identity: MemberIdentity) -> User:
@@ -31,7 +32,7 @@ def _lock_matching_user(condition: ColumnElement[bool]) -> User | None:
 
 def _link_user(user: User, identity: MemberIdentity) -> User:
     user.sso_subject = identity.subject
-    if user.name == get_fallback_name(identity.email):
+    if user.name == get_email_local_part(identity.email):
         user.name = identity.name
     return user
 
