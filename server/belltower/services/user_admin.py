@@ -59,9 +59,10 @@ def update_user(admin: User, user_id: UUID, values: UserUpdate) -> UserDetail:
     if email is not None and (email, role) != (user.email, user.role):
         _require_allowed_email(admin.school, email, role)
 
-    _edit_details(admin, user, values.name or user.name, email)
-    _change_privileges(admin, user, role, is_admin=is_admin)
     _change_activation(admin, user, is_active=is_active)
+    _change_privileges(admin, user, role, is_admin=is_admin)
+    # A new email blocks inserts that refer to the user, so it comes after the event locks above.
+    _edit_details(admin, user, values.name or user.name, email)
     return get_user_detail(user.id)
 
 

@@ -12,6 +12,10 @@ from belltower.models.venue import Venue
 from belltower.schemas.imports import ImportResult
 from belltower.services.audit import record_audit_entry
 
+# An import never changes these. Assigning a unique column, even its own value, would block inserts
+# that refer to the row, and deadlock with a transaction that holds an event's lock.
+KEY_NAMES = ("id", "email")
+
 
 def upsert_records(model: type[User] | type[Venue], records: Sequence[Any]) -> None:
     """Write dataclass instances, whose fields are columns of `model`, in one statement.
@@ -27,7 +31,7 @@ def upsert_records(model: type[User] | type[Venue], records: Sequence[Any]) -> N
     statement = insert(model).from_select(
         [*names, "school_id"], select(recordset, literal(get_scoped_school_id()))
     )
-    updated_values = {name: statement.excluded[name] for name in names if name != "id"}
+    updated_values = {name: statement.excluded[name] for name in names if name not in KEY_NAMES}
     db_session.execute(statement.on_conflict_do_update(index_elements=["id"], set_=updated_values))
 
 
