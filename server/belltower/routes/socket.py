@@ -15,7 +15,7 @@ from belltower.realtime.hub import hub
 from belltower.realtime.listener import BroadcastListener
 from belltower.schemas.socket_frames import ClientFrame, serialize_frame
 from belltower.services.socket_broadcasts import create_listener
-from belltower.services.socket_requests import authenticate_socket, handle_frame
+from belltower.services.socket_requests import accept_connection, authenticate_socket, handle_frame
 from belltower.settings import get_settings
 from belltower.web.access import Access, require_access
 from belltower.web.socket_errors import build_error_frame
@@ -56,7 +56,7 @@ def prepare_handshake() -> None:
 @require_access(Access.PUBLIC)  # `prepare_handshake` has authenticated the request.
 def serve_socket(websocket: Server) -> None:
     connection = Connection(websocket, request.environ["gunicorn.socket"], g.socket_identity)
-    hub.add_connection(connection)
+    accept_connection(connection)
     try:
         for frame_text in connection.receive_frames():
             _serve_frame(connection, frame_text)

@@ -25,7 +25,7 @@ from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 from belltower.services.schools import require_feature
 from belltower.services.user_locks import lock_acting_user
 
-POST_RATE_LIMIT = RateLimit("chat-post", 30, timedelta(minutes=1))
+POST_RATE_LIMIT = RateLimit("chat_post", 30, timedelta(minutes=1))
 
 
 class PostResult(NamedTuple):
@@ -42,16 +42,17 @@ def post_message(
 ) -> PostResult:
     """Store a message, or return the one that the author has already sent with this client ID."""
     event = get_visible_event(author, channel_id)
+    # The author's lock also orders two sends of one client ID.
     lock_acting_user(author)
-    channel = lock_channel(channel_id)
     if client_message_id is not None and (
         duplicate := db_session.scalar(
             select(ChatMessage).filter_by(author_id=author.id, client_message_id=client_message_id)
         )
     ):
         return PostResult(describe_message(duplicate, author), is_duplicate=True)
-    _authorize_post(author, event, is_announcement)
     enforce_rate_limit(POST_RATE_LIMIT, author.id)
+    channel = lock_channel(channel_id)
+    _authorize_post(author, event, is_announcement)
     channel.last_activity_at = get_current_time()
     message = ChatMessage(
         channel_id=channel_id,

@@ -5,7 +5,7 @@ from gevent.lock import Semaphore
 from belltower.database import begin_transaction
 from belltower.errors import ConflictError, ServiceUnavailableError
 from belltower.models.auth_session import AuthSession
-from belltower.realtime.connection import Connection, SocketIdentity
+from belltower.realtime.connection import CloseCode, Connection, SocketIdentity
 from belltower.realtime.hub import hub
 from belltower.schemas.socket_frames import (
     ClientFrame,
@@ -25,6 +25,8 @@ from belltower.services.lookup import get_by_id
 from belltower.services.socket_delivery import deliver_pending_changes, serialize_message_frame
 
 HANDSHAKE_QUEUE_TIMEOUT_SECONDS = 10
+# In one process. It covers a user's devices and their dropped sockets that have not yet timed out.
+MAX_SOCKET_COUNT_PER_USER = 20
 
 # When a whole school reconnects, handshakes take one pooled connection between them. The others
 # stay free for requests, and for the sockets that are already open.
@@ -42,6 +44,13 @@ def authenticate_socket(access_token: str) -> SocketIdentity:
     finally:
         _handshake_lock.release()
     return SocketIdentity(auth_session_id, expires_at, user.id, user.role, user.is_admin)
+
+
+def accept_connection(connection: Connection) -> None:
+    """Add the socket to the hub, and close it if its user has too many."""
+    hub.add_connection(connection)
+    if len(list(hub.get_user_connections(connection.identity.user_id))) > MAX_SOCKET_COUNT_PER_USER:
+        connection.close(CloseCode.POLICY_VIOLATION)
 
 
 def handle_frame(connection: Connection, client_frame: ClientFrame) -> None:

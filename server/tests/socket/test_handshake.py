@@ -5,6 +5,7 @@ import pytest
 from websocket import WebSocketBadStatusException
 
 from belltower.services.auth_sessions import issue_access_token, revoke_user_sessions
+from belltower.services.socket_requests import MAX_SOCKET_COUNT_PER_USER
 from tests.support.socket_client import SocketClient
 
 
@@ -55,3 +56,10 @@ def test_idle_sockets_hold_no_database_connection(connect_socket, student_client
     sockets = [connect_socket(student_client, event) for _ in range(20)]
 
     assert sockets[0].join_channel(event)["type"] == "joined"
+
+
+def test_socket_over_the_users_limit_is_closed(connect_socket, student_client, event):
+    for _ in range(MAX_SOCKET_COUNT_PER_USER):
+        connect_socket(student_client, event)
+
+    assert connect_socket(student_client).receive_close_code() == 1008
