@@ -6,7 +6,7 @@ from apiflask import APIBlueprint
 
 from belltower.schemas.base import PageQuery
 from belltower.schemas.message_reports import MessageReportCreate, MessageReportPage
-from belltower.services import message_reports
+from belltower.services import message_reports, report_review
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("message_reports", __name__)
@@ -25,11 +25,11 @@ def report_message(message_id: UUID, body: MessageReportCreate) -> None:
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(MessageReportPage)
 def list_open_reports(query: PageQuery) -> MessageReportPage:
-    return message_reports.list_open_reports(get_current_user(), query.cursor)
+    return report_review.list_open_reports(get_current_user(), query.cursor)
 
 
 @blueprint.post("/message-reports/<uuid:report_id>/dismiss")
 @require_access(Access.STAFF)
 @blueprint.output({}, status_code=204)
 def dismiss_report(report_id: UUID) -> None:
-    message_reports.dismiss_report(get_current_user(), report_id)
+    report_review.dismiss_report(get_current_user(), report_id)

@@ -19,7 +19,7 @@ from belltower.services.channel_members import save_member
 from belltower.services.chat_access import describe_message, get_readable_message
 from belltower.services.event_visibility import get_visible_event
 from belltower.services.lookup import get_by_id
-from belltower.services.message_reports import resolve_reports
+from belltower.services.report_review import resolve_reports
 
 
 def hide_message(staff: User, message_id: UUID) -> ChatMessageDetail:

@@ -2,29 +2,21 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import joinedload
 
-from belltower.clock import get_current_time
 from belltower.database import db_session
-from belltower.errors import ConflictError, NotFoundError
-from belltower.models.audit_entry import AuditAction
-from belltower.models.channel_member import ChannelMember
-from belltower.models.chat_message import ChatMessage
+from belltower.errors import ConflictError
 from belltower.models.enums import NotificationKind, Role
 from belltower.models.event import Event
 from belltower.models.message_report import MessageReport, ReportReason
 from belltower.models.user import User
-from belltower.schemas.message_reports import MessageReportDetail, MessageReportPage
-from belltower.services.audit import record_audit_entry
-from belltower.services.chat_access import describe_message, get_readable_message
+from belltower.services.chat_access import get_readable_message
 from belltower.services.notifications import notify_users
-from belltower.services.pagination import fetch_page
 from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 from belltower.services.user_locks import lock_acting_user
 
-REPORT_RATE_LIMIT = RateLimit("message-report", 30, timedelta(hours=1))
+REPORT_RATE_LIMIT = RateLimit("message_report", 30, timedelta(hours=1))
 
 
 def report_message(reporter: User, message_id: UUID, reason: ReportReason) -> None:
@@ -47,92 +39,32 @@ def report_message(reporter: User, message_id: UUID, reason: ReportReason) -> No
         .on_conflict_do_nothing()
         .returning(MessageReport.id)
     )
-    if report_id is not None:
-        notify_users(
-            set(_list_moderator_ids(event, is_about_staff)) - {message.author_id, reporter.id},
-            NotificationKind.MESSAGE_REPORT,
-            "A message was reported",
-            f"Review it in the chat of {event.title}.",
-            event.id,
-        )
-
-
-def list_open_reports(staff: User, cursor: str | None) -> MessageReportPage:
-    statement = (
-        select(MessageReport, ChatMessage, User.name, Event.title, ChannelMember.is_muted)
-        .join(ChatMessage, ChatMessage.id == MessageReport.message_id)
-        .join(User, User.id == MessageReport.reporter_id)
-        .join(Event, Event.id == ChatMessage.channel_id)
-        .outerjoin(
-            ChannelMember,
-            (ChannelMember.channel_id == ChatMessage.channel_id)
-            & (ChannelMember.user_id == ChatMessage.author_id),
-        )
-        .where(MessageReport.resolved_at.is_(None), _build_reviewer_condition(staff))
-        .options(joinedload(ChatMessage.author))
+    if report_id is None:
+        return
+    moderator_ids = set(_list_moderator_ids(event, is_about_staff)) - {message.author_id}
+    if not moderator_ids:
+        _warn_of_missing_moderator(reporter)
+    notify_users(
+        moderator_ids - {reporter.id},
+        NotificationKind.MESSAGE_REPORT,
+        "A message was reported",
+        f"Review it in the chat of {event.title}.",
+        event.id,
     )
-    rows, next_cursor = fetch_page(
-        statement, [MessageReport.created_at, MessageReport.id], cursor, descending=True
-    )
-    items = [
-        MessageReportDetail(
-            id=report.id,
-            reason=report.reason,
-            created_at=report.created_at,
-            reporter_name=reporter_name,
-            event_title=event_title,
-            message=describe_message(message, staff),
-            is_author_muted=bool(is_muted),
-        )
-        for report, message, reporter_name, event_title, is_muted in rows
-    ]
-    return MessageReportPage(items=items, next_cursor=next_cursor)
-
-
-def dismiss_report(staff: User, report_id: UUID) -> None:
-    """Keep the message, and close this report together with the others about it."""
-    message = db_session.scalar(
-        select(ChatMessage)
-        .join(MessageReport, MessageReport.message_id == ChatMessage.id)
-        .where(MessageReport.id == report_id, _build_reviewer_condition(staff))
-    )
-    if message is None:
-        raise NotFoundError(MessageReport.__name__, report_id)
-    if resolve_reports(staff, message):
-        # Every admin reads the audit log, so it must not tell one that they were reported.
-        is_author_admin = message.author is not None and message.author.is_admin
-        record_audit_entry(
-            staff,
-            AuditAction.REPORT_DISMISSED,
-            subject_user_id=None if is_author_admin else message.author_id,
-            event_id=None if is_author_admin else message.channel_id,
-        )
-
-
-def resolve_reports(staff: User, message: ChatMessage) -> bool:
-    """Close the message's open reports that `staff` may review. Return whether there were any."""
-    statement = (
-        update(MessageReport)
-        .where(
-            MessageReport.message_id == message.id,
-            MessageReport.message_id == ChatMessage.id,
-            MessageReport.resolved_at.is_(None),
-            _build_reviewer_condition(staff),
-        )
-        .values(resolved_at=get_current_time())
-        .returning(MessageReport.id)
-    )
-    return bool(db_session.scalars(statement).all())
-
-
-def _build_reviewer_condition(staff: User) -> ColumnElement[bool]:
-    is_about_other_user = ChatMessage.author_id != staff.id
-    if staff.is_admin:
-        return is_about_other_user
-    return is_about_other_user & ~MessageReport.is_about_staff
 
 
 def _list_moderator_ids(event: Event, is_about_staff: bool) -> Sequence[UUID]:
     is_organizer = (User.id == event.created_by) & (User.role == Role.STAFF)
     condition = User.is_admin if is_about_staff else User.is_admin | is_organizer
-    return db_session.scalars(select(User.id).where(condition)).all()
+    return db_session.scalars(select(User.id).where(condition, User.is_active)).all()
+
+
+def _warn_of_missing_moderator(reporter: User) -> None:
+    """A report about the only admin stays unread until the school has a second one."""
+    notify_users(
+        [reporter.id],
+        NotificationKind.ANNOUNCEMENT,
+        "Please also tell an adult",
+        "Your report is saved, but nobody at your school can review it in the app yet. "
+        "Talk to a teacher or another adult you trust.",
+    )

@@ -114,3 +114,20 @@ def test_dismissing_closes_every_report_of_the_message(factory, message, staff_c
     staff_client.post(f"/message-reports/{list_reports(staff_client)[0]['id']}/dismiss")
 
     assert list_reports(staff_client) == []
+
+
+def test_reporter_is_told_when_no_admin_can_review(factory, event, student_client, admin_client):
+    factory.create_user("staff", is_admin=True, is_active=False)
+
+    report_message(student_client, create_message(factory, event, admin_client.user))
+
+    (notification,) = student_client.get("/notifications").json["items"]
+    assert notification["title"] == "Please also tell an adult"
+
+
+def test_report_about_the_only_admin_waits_for_a_second_admin(
+    factory, event, student_client, admin_client
+):
+    report_message(student_client, create_message(factory, event, admin_client.user))
+
+    assert len(list_reports(factory.create_client(role="staff", is_admin=True))) == 1
