@@ -1,3 +1,4 @@
+import structlog
 from apiflask import APIFlask
 from flask.typing import ResponseReturnValue
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -10,6 +11,8 @@ from belltower.web.error_handlers import register_error_handlers
 from belltower.web.json_provider import JsonRequest, PydanticJsonProvider
 from belltower.web.request_hooks import register_request_hooks
 
+logger = structlog.get_logger()
+
 
 class BelltowerApp(APIFlask):
     json_provider_class = PydanticJsonProvider
@@ -19,6 +22,10 @@ class BelltowerApp(APIFlask):
         """Run each request in one transaction, committed before the response is sent."""
         with begin_transaction():
             return super().dispatch_request()
+
+    def log_exception(self, exc_info: object) -> None:
+        """Flask's own message has the request's path, which can hold a verify code."""
+        logger.error("request_failed", exc_info=exc_info)
 
 
 def build_api() -> APIFlask:
