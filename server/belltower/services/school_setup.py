@@ -1,8 +1,8 @@
 """What an operator does to a school from the command line."""
 
 import re
+from importlib.resources import files
 from urllib.parse import urlsplit
-from zoneinfo import available_timezones
 
 from sqlalchemy import func, select
 
@@ -11,6 +11,7 @@ from belltower.errors import ConflictError, InvalidInputError
 from belltower.models.enums import Role
 from belltower.models.school import School
 from belltower.models.user import User
+from belltower.schemas.users import is_email_address
 from belltower.services.display_names import get_email_local_part
 from belltower.services.keys import encrypt_secret
 from belltower.services.membership import ENTRA_ORG_CLAIM
@@ -56,10 +57,15 @@ def _find_school(name: str) -> School | None:
 
 
 def _find_timezone_problem(timezone: str) -> str | None:
-    # `localtime` is the host's own zone file, which phones cannot resolve.
-    if timezone not in available_timezones() - {"localtime", "Factory"}:
-        return f"{timezone!r} is not an IANA time zone, such as America/New_York"
+    if timezone not in _list_location_timezones():
+        return f"{timezone!r} is not an IANA time zone named by city, such as America/New_York"
     return None
+
+
+def _list_location_timezones() -> list[str]:
+    """iPhones cannot format dates in a legacy zone such as US/Eastern, which zone.tab omits."""
+    lines = (files("tzdata.zoneinfo") / "zone.tab").read_text(encoding="utf-8").splitlines()
+    return ["UTC", *(line.split("\t")[2] for line in lines if not line.startswith("#"))]
 
 
 def _find_domain_problem(domain: str) -> str | None:
@@ -83,7 +89,6 @@ def _find_issuer_problem(configuration: SchoolConfiguration) -> str | None:
 
 
 def _find_admin_email_problem(admin_email: str, domains: list[str]) -> str | None:
-    local_part, _, domain = admin_email.lower().partition("@")
-    if not re.fullmatch(r"[!-~]+", local_part) or domain not in domains:
+    if not is_email_address(admin_email) or admin_email.lower().partition("@")[2] not in domains:
         return f"{admin_email!r} is not an address at {', '.join(domains)}"
     return None

@@ -65,6 +65,8 @@ def test_client_secret_is_encrypted_at_rest(create_school, engine):
         ({"--domain": "yahoo.co.uk"}, "public mail domain"),
         ({"--domain": "@hillcrest.example"}, "not a domain name"),
         ({"--timezone": "Mars/Olympus"}, "not an IANA time zone"),
+        ({"--timezone": "US/Eastern"}, "not an IANA time zone"),
+        ({"--admin-email": "head,deputy@hillcrest.example"}, "not an address at"),
         ({"--issuer": "http://sso.hillcrest.example"}, "must use HTTPS"),
         ({"--issuer": "https://login.microsoftonline.com/common/v2.0"}, "the tenant's issuer"),
         ({"--admin-email": "head@other.example"}, "not an address at hillcrest.example"),
