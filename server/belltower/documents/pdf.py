@@ -1,7 +1,6 @@
 """A PDF under construction, with the fonts that it uses."""
 
 import threading
-import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from io import BytesIO
@@ -17,17 +16,13 @@ from belltower.documents.fonts import (
     load_shared_font,
     make_printable,
 )
+from belltower.documents.scheduling import yield_to_other_requests
 
 # ASCII85 makes every stream a quarter larger, and ReportLab encodes it in pure Python.
 rl_config.useA85 = 0
 
 # ReportLab's font registry is global, and its fonts are not thread-safe.
 _render_lock = threading.Lock()
-
-
-def yield_to_other_requests() -> None:
-    """Let a gevent worker serve its other connections during a long render."""
-    time.sleep(0)
 
 
 class PdfDocument:

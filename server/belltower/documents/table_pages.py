@@ -9,7 +9,8 @@ from belltower.documents.brand_mark import draw_brand_mark
 from belltower.documents.event_heading import EventHeading
 from belltower.documents.fonts import SANS_BOLD
 from belltower.documents.palette import FIELD, INDIGO, INK, RULE, SECONDARY_INK
-from belltower.documents.pdf import PdfDocument, create_pdf, yield_to_other_requests
+from belltower.documents.pdf import PdfDocument, create_pdf
+from belltower.documents.scheduling import yield_to_other_requests
 from belltower.documents.text import Box, draw_block, draw_text
 from belltower.documents.text_layout import TextBlock, TextStyle, fit_text
 

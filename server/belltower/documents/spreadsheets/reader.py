@@ -6,6 +6,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 from belltower.documents.errors import SpreadsheetError
+from belltower.documents.scheduling import iterate_cooperatively
 from belltower.documents.spreadsheets.cells import (
     MAX_ROW_COUNT,
     InvalidCell,
@@ -59,7 +60,7 @@ def read_spreadsheet(content: bytes, columns: Sequence[Column]) -> list[Spreadsh
     if len(data_rows) > MAX_ROW_COUNT:
         raise build_row_limit_error()
     rows = []
-    for row in data_rows:
+    for row in iterate_cooperatively(data_rows):
         if _is_repeated_header(row, header, columns):
             continue
         _check_cells_have_headers(row, header)

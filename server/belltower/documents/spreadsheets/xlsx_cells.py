@@ -8,6 +8,7 @@ from openpyxl.cell.read_only import ReadOnlyCell
 from openpyxl.utils.cell import coordinate_to_tuple
 from openpyxl.utils.escape import unescape
 
+from belltower.documents.scheduling import iterate_cooperatively
 from belltower.documents.spreadsheets.cells import (
     MAX_CELL_COUNT,
     Cell,
@@ -29,7 +30,7 @@ def _iterate_sheet(sheet: ReadOnlyWorksheet) -> Iterator[tuple[int, Sequence[Rea
     # Some exporters declare a smaller range than they fill.
     sheet.reset_dimensions()
     cell_count = 0
-    for row_number, cells in enumerate(sheet.iter_rows(), start=1):
+    for row_number, cells in enumerate(iterate_cooperatively(sheet.iter_rows()), start=1):
         cell_count += len(cells) or 1
         if cell_count > MAX_CELL_COUNT:
             raise build_size_error()
