@@ -5,12 +5,12 @@ from belltower.models.enums import Feature
 from belltower.schemas.campus_plan import CampusPlanDetail, PlanBoundsInput
 from belltower.schemas.uploads import FileUpload
 from belltower.services import campus_plan
-from belltower.web.access import DEFAULT_MAX_BODY_BYTES, Access, require_access
+from belltower.web.access import Access, require_access
+from belltower.web.files import MULTIPART_OVERHEAD_BYTES
+
+MAX_BODY_BYTES = MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES
 
 blueprint = APIBlueprint("campus_plan", __name__)
-
-# The multipart envelope comes on top of the image.
-MAX_UPLOAD_BODY_BYTES = MAX_IMAGE_BYTES + DEFAULT_MAX_BODY_BYTES
 
 
 @blueprint.get("/campus-plan")
@@ -21,7 +21,7 @@ def get_campus_plan() -> CampusPlanDetail:
 
 
 @blueprint.put("/campus-plan/image")
-@require_access(Access.ADMIN, feature=Feature.MAP, max_body_bytes=MAX_UPLOAD_BODY_BYTES)
+@require_access(Access.ADMIN, feature=Feature.MAP, max_body_bytes=MAX_BODY_BYTES)
 @blueprint.input(FileUpload, location="files", arg_name="upload")
 @blueprint.output(CampusPlanDetail)
 def replace_plan_image(upload: FileUpload) -> CampusPlanDetail:

@@ -5,12 +5,15 @@ from belltower.schemas.event_editing import UploadedCover
 from belltower.schemas.uploads import FileUpload
 from belltower.services import event_covers
 from belltower.web.access import Access, get_current_user, require_access
+from belltower.web.files import MULTIPART_OVERHEAD_BYTES
+
+MAX_BODY_BYTES = MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES
 
 blueprint = APIBlueprint("event_covers", __name__)
 
 
 @blueprint.post("/event-covers")
-@require_access(Access.STAFF, max_body_bytes=MAX_IMAGE_BYTES)
+@require_access(Access.STAFF, max_body_bytes=MAX_BODY_BYTES)
 @blueprint.input(FileUpload, location="files", arg_name="upload")
 @blueprint.output(UploadedCover, status_code=201)
 def upload_cover(upload: FileUpload) -> UploadedCover:

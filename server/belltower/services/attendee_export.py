@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -11,12 +11,15 @@ from belltower.schemas.attendees import AttendeeFilter
 from belltower.services.attendees import load_attendee_rows
 from belltower.services.audit import record_audit_entry
 from belltower.services.lookup import get_by_id
+from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 
 CSV_HEADER = ("Name", "Email", "Role", "Status", "Sessions", "Checked in at", "Completed")
+CSV_EXPORT_LIMIT = RateLimit("attendee_csv_export", 60, timedelta(minutes=10))
 
 
 def export_attendees_csv(staff: User, event_id: UUID, filters: AttendeeFilter) -> tuple[str, bytes]:
     """Return the event's title and the CSV file, and record the export in the audit log."""
+    enforce_rate_limit(CSV_EXPORT_LIMIT, staff.id)
     event = get_by_id(Event, event_id)
     zone = staff.school.zone
     labels = {session.id: _describe_session(session, zone) for session in event.sessions}

@@ -1,16 +1,20 @@
+from datetime import timedelta
+
 from sqlalchemy import select
 from werkzeug.datastructures import FileStorage
 
-from belltower.database import db_session
+from belltower.database import db_session, get_scoped_school_id
 from belltower.errors import ConflictError, InvalidInputError
 from belltower.models.campus_plan import CampusPlan
 from belltower.schemas.campus_plan import CampusPlanDetail, PlanBounds, PlanBoundsInput, PlanImage
 from belltower.services.campus_locks import lock_campus
 from belltower.services.images import delete_unused_image, store_image
+from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 
 # A phone decodes the whole overlay, which takes 26 MB at this size.
 MAX_PLAN_SIDE_PIXELS = 2560
 MAX_PLAN_SPAN_DEGREES = 0.1
+PLAN_UPLOAD_LIMIT = RateLimit("campus_plan_upload", 60, timedelta(hours=1))
 
 
 def get_campus_plan() -> CampusPlanDetail:
@@ -25,6 +29,7 @@ def get_campus_plan() -> CampusPlanDetail:
 
 def replace_plan_image(upload: FileStorage) -> CampusPlanDetail:
     """Store the school's plan. A new version of the image keeps the bounds."""
+    enforce_rate_limit(PLAN_UPLOAD_LIMIT, get_scoped_school_id())
     image = store_image(upload, MAX_PLAN_SIDE_PIXELS)
     lock_campus()
     plan = _find_plan() or CampusPlan()

@@ -1,6 +1,6 @@
 """Issued certificates, for their holders and staff."""
 
-from datetime import date
+from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -17,7 +17,10 @@ from belltower.models.school import School
 from belltower.models.user import User
 from belltower.schemas.certificates import CertificateDetail, CertificatePage
 from belltower.services.pagination import fetch_page
+from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 from belltower.settings import get_settings
+
+DOWNLOAD_LIMIT = RateLimit("certificate_download", 60, timedelta(minutes=1))
 
 CertificateRow = Row[*tuple[Any, ...]]
 
@@ -61,6 +64,7 @@ def get_certificate(user: User, certificate_id: UUID) -> CertificateDetail:
 
 def render_certificate(user: User, certificate_id: UUID) -> tuple[str, bytes]:
     """Return the file's title and the PDF."""
+    enforce_rate_limit(DOWNLOAD_LIMIT, user.id)
     row = _load_readable_row(user, certificate_id)
     release_connection()
     # The name can change after issuing.

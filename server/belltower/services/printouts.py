@@ -22,6 +22,7 @@ from belltower.models.event_session import EventSession
 from belltower.models.registration import SEAT_HOLDING_STATUSES, Registration, RegistrationStatus
 from belltower.models.user import User
 from belltower.services.audit import record_audit_entry
+from belltower.services.display_names import get_email_local_part
 from belltower.services.lookup import get_by_id
 from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 from belltower.services.tickets import get_ticket_code
@@ -33,6 +34,7 @@ PRINTOUT_LIMIT = RateLimit("printout", 120, timedelta(minutes=10))
 
 
 def export_attendee_list(staff: User, event_id: UUID) -> tuple[str, bytes]:
+    enforce_rate_limit(PRINTOUT_LIMIT, staff.id)
     event = get_by_id(Event, event_id)
     # An event's only session would repeat on every row.
     sessions = event.sessions if len(event.sessions) > 1 else []
@@ -53,6 +55,7 @@ def export_attendee_list(staff: User, event_id: UUID) -> tuple[str, bytes]:
 
 
 def export_tickets(staff: User, event_id: UUID) -> tuple[str, bytes]:
+    enforce_rate_limit(PRINTOUT_LIMIT, staff.id)
     event = get_by_id(Event, event_id)
     tickets = [
         PrintableTicket(registration.user.name, ticket_code, _describe_user(registration.user))
@@ -66,6 +69,7 @@ def export_tickets(staff: User, event_id: UUID) -> tuple[str, bytes]:
 
 
 def export_host_schedules(staff: User, event_id: UUID, host_name: str | None) -> tuple[str, bytes]:
+    enforce_rate_limit(PRINTOUT_LIMIT, staff.id)
     event = get_by_id(Event, event_id)
     sessions_by_host = defaultdict(list)
     for session in db_session.scalars(
@@ -103,8 +107,7 @@ def _load_seat_holders(event: Event) -> Sequence[Registration]:
 
 def _describe_user(user: User) -> str:
     """The address's local part tells namesakes apart."""
-    email_local_part = (user.email or "").partition("@")[0]
-    return " · ".join(filter(None, (user.role.capitalize(), email_local_part)))
+    return " · ".join(filter(None, (user.role.capitalize(), get_email_local_part(user.email))))
 
 
 def _describe_session(session: EventSession, zone: ZoneInfo) -> str:
@@ -144,7 +147,6 @@ def _export_pdf(
         venue_name=event.venue.name if event.venue else "",
     )
     release_connection()
-    enforce_rate_limit(PRINTOUT_LIMIT, staff.id)
     content = render_pdf(heading, items)
     record_audit_entry(
         staff, action, event_id=event.id, details={"format": "pdf", "rowCount": len(items)}

@@ -1,5 +1,6 @@
 """How an admin hands out sign-in codes: one on screen, or many as printed slips."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -14,12 +15,14 @@ from belltower.models.user import User
 from belltower.schemas.sign_in_codes import SignInCodeDetail, SignInSlipCounts
 from belltower.schemas.users import AccountState
 from belltower.services.audit import record_audit_entry
+from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 from belltower.services.sign_in_codes import IssuedSignInCode, issue_sign_in_codes
 from belltower.services.user_admin import lock_undeleted_user
 from belltower.services.user_queries import build_account_state, build_usable_code_condition
 
 # Keeps the response well inside the app's request timeout.
 MAX_SLIP_COUNT = 3000
+SLIP_PRINTING_LIMIT = RateLimit("sign_in_slips", 20, timedelta(minutes=10))
 
 
 def issue_user_code(admin: User, user_id: UUID) -> SignInCodeDetail:
@@ -42,6 +45,7 @@ def count_slip_recipients() -> SignInSlipCounts:
 
 def print_sign_in_slips(admin: User, *, replace_existing_codes: bool) -> bytes:
     """Issue a code to each parent and attendee who is not signed in, and return the PDF."""
+    enforce_rate_limit(SLIP_PRINTING_LIMIT, admin.id)
     school = admin.school
     # Committing before rendering releases the users' row locks and the connection.
     with begin_transaction(school.id):

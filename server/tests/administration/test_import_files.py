@@ -8,7 +8,7 @@ from openpyxl import Workbook
 from belltower.database import get_engines
 from belltower.documents.spreadsheets.reader import MAX_FILE_BYTES
 from belltower.models.venue import Venue
-from belltower.services.imports import users, venues
+from belltower.services.imports import files
 from tests.support.assertions import get_error
 
 CLEAN_FILE = "name,building,floor,lat,lng,notes\nCafé,Main,1,42.5,-71.25,By the door\n"
@@ -61,15 +61,15 @@ def test_request_without_file_is_refused(admin_client):
     assert admin_client.post("/users/import").status_code == 422
 
 
-@pytest.mark.parametrize(("path", "module"), [("/users/import", users), ("/venues/import", venues)])
-def test_no_connection_is_held_while_parsing(upload, monkeypatch, path, module):
+@pytest.mark.parametrize("path", ["/users/import", "/venues/import"])
+def test_no_connection_is_held_while_parsing(upload, monkeypatch, path):
     connection_counts = []
 
     def record_connection_count(_content, _columns):
         connection_counts.append(get_engines().transactional.pool.checkedout())
         return []
 
-    monkeypatch.setattr(module, "read_spreadsheet", record_connection_count)
+    monkeypatch.setattr(files, "read_spreadsheet", record_connection_count)
 
     upload(path, CLEAN_FILE)
 

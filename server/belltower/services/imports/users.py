@@ -7,14 +7,14 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import Row, select
 
-from belltower.database import db_session, release_connection
+from belltower.database import db_session
 from belltower.documents.spreadsheets.columns import PEOPLE_COLUMNS
-from belltower.documents.spreadsheets.reader import read_spreadsheet
 from belltower.models.audit_entry import AuditAction
 from belltower.models.enums import Role
 from belltower.models.school import School
 from belltower.models.user import User
 from belltower.schemas.imports import ImportResult
+from belltower.services.imports.files import read_import_file
 from belltower.services.imports.plan import ImportPlan, RowError
 from belltower.services.imports.storage import record_import, upsert_records
 from belltower.services.imports.user_rows import UserRow, parse_user_rows
@@ -32,9 +32,8 @@ class UserRecord:
 
 
 def import_users(admin: User, content: bytes, *, dry_run: bool) -> ImportResult:
-    release_connection()
     plan = ImportPlan[UserRecord]()
-    rows = parse_user_rows(read_spreadsheet(content, PEOPLE_COLUMNS), plan)
+    rows = parse_user_rows(read_import_file(admin, content, PEOPLE_COLUMNS), plan)
     stored_users = _load_users_by_email(rows, lock=not dry_run)
     for row in rows:
         with plan.collect_error(row.row_number):

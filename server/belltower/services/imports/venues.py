@@ -6,14 +6,14 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
-from belltower.database import db_session, release_connection
+from belltower.database import db_session
 from belltower.documents.spreadsheets.columns import VENUE_COLUMNS
-from belltower.documents.spreadsheets.reader import read_spreadsheet
 from belltower.models.audit_entry import AuditAction
 from belltower.models.user import User
 from belltower.models.venue import Venue
 from belltower.schemas.imports import ImportResult
 from belltower.services.campus_locks import lock_campus
+from belltower.services.imports.files import read_import_file
 from belltower.services.imports.plan import ImportPlan, RowError, quote_cell
 from belltower.services.imports.storage import record_import, upsert_records
 from belltower.services.imports.venue_matching import VenueMatcher, VenueRecord, locate_buildings
@@ -21,9 +21,8 @@ from belltower.services.imports.venue_rows import Coordinates, VenueRow, parse_v
 
 
 def import_venues(admin: User, content: bytes, *, dry_run: bool) -> ImportResult:
-    release_connection()
     plan = ImportPlan[VenueRecord]()
-    rows = parse_venue_rows(read_spreadsheet(content, VENUE_COLUMNS), plan)
+    rows = parse_venue_rows(read_import_file(admin, content, VENUE_COLUMNS), plan)
     if not dry_run:
         lock_campus()
     stored_venues = _load_venues()
