@@ -2,6 +2,8 @@
 
 from http import HTTPStatus
 
+from pydantic.alias_generators import to_camel
+
 
 class ApiError(Exception):
     status = HTTPStatus.BAD_REQUEST
@@ -13,6 +15,16 @@ class ApiError(Exception):
         self.message = message
         self.details = details
         self.fields: dict[str, str] = {}
+
+    def build_body(self) -> dict[str, object]:
+        """Return the fields that an HTTP error and an error frame share."""
+        details = {to_camel(name): value for name, value in self.details.items()}
+        return {
+            "error": self.code,
+            "message": self.message,
+            "fields": self.fields,
+            "details": details,
+        }
 
 
 class UnauthorizedError(ApiError):
@@ -39,10 +51,6 @@ class ConflictError(ApiError):
     status = HTTPStatus.CONFLICT
 
 
-class PayloadTooLargeError(ApiError):
-    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
-
-
 class InvalidInputError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
 
@@ -66,3 +74,8 @@ class RateLimitedError(ApiError):
 
 class ServiceUnavailableError(ApiError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
+
+
+class DatabaseUnavailableError(ServiceUnavailableError):
+    def __init__(self) -> None:
+        super().__init__("service_unavailable", "the database is unavailable or busy")

@@ -19,6 +19,6 @@ def create_production_app() -> APIFlask:
         raise SystemExit(f"Invalid environment. {'; '.join(problems)}") from None
     configure_logging()
     app = create_app(settings, SocketPushSender())
-    # Spares every later full collection a walk through the imported modules.
+    # Excludes the imported modules' objects from later garbage collections.
     gc.freeze()
     return app

@@ -22,14 +22,14 @@ SHEET_LEFT = (A4[0] - COLUMN_COUNT * CARD_WIDTH) / 2
 SHEET_TOP = (A4[1] + ROW_COUNT * CARD_HEIGHT) / 2
 BACKGROUND_FORM_NAME = "card"
 
-Item = TypeVar("Item")
+ItemT = TypeVar("ItemT")
 
 
 def draw_card_sheets(
     pdf: PdfDocument,
-    items: Sequence[Item],
+    items: Sequence[ItemT],
     draw_background: Callable[[], None],
-    draw_item: Callable[[PdfDocument, Item], None],
+    draw_item: Callable[[PdfDocument, ItemT], None],
 ) -> None:
     """Draw one card per item. Both callbacks draw from the card's lower left corner.
 
@@ -47,8 +47,8 @@ def draw_card_sheets(
         style = TextStyle(12, align="center")
         draw_text(pdf, "There is nothing to print yet.", style, Box(0, SHEET_TOP, A4[0], 40))
     cards_per_page = COLUMN_COUNT * ROW_COUNT
-    for start in range(0, len(items), cards_per_page):
-        page_items = items[start : start + cards_per_page]
+    for start_index in range(0, len(items), cards_per_page):
+        page_items = items[start_index : start_index + cards_per_page]
         for index, item in enumerate(page_items):
             row, column = divmod(index, COLUMN_COUNT)
             canvas.saveState()

@@ -71,7 +71,7 @@ class Event(SchoolOwned, Base):
     # Shared by an event and its repeats.
     series_id: Mapped[UUID | None] = mapped_column(index=True)
     version: Mapped[int] = mapped_column(default=1)
-    created_by: Mapped[UUID]
+    created_by: Mapped[UUID] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     category: Mapped[Category | None] = relationship(foreign_keys="Event.category_id")

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity, Index, UniqueConstraint, Uuid, text
+from sqlalchemy import BigInteger, Identity, Index, UniqueConstraint, Uuid, literal_column, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -65,3 +65,7 @@ class Registration(SchoolOwned, Base):
     @property
     def holds_seat(self) -> bool:
         return self.status in SEAT_HOLDING_STATUSES
+
+
+# A prepared statement can use the partial unique index only if the status is a literal.
+IS_ACTIVE_REGISTRATION = Registration.status != literal_column("'cancelled'")

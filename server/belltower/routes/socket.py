@@ -17,7 +17,7 @@ from belltower.schemas.socket_frames import ClientFrame, serialize_frame
 from belltower.services.socket_broadcasts import create_listener
 from belltower.services.socket_requests import accept_connection, authenticate_socket, handle_frame
 from belltower.settings import get_settings
-from belltower.web.access import Access, require_access
+from belltower.web.access import Access, get_bearer_token, require_access
 from belltower.web.socket_errors import build_error_frame
 
 BEARER_SUBPROTOCOL = "bearer"
@@ -82,10 +82,7 @@ def _get_listener(app: Flask) -> BroadcastListener:
 
 def _get_access_token() -> str:
     """Browsers cannot set a header on a WebSocket, so they offer `bearer, TOKEN` as protocols."""
-    authorization = request.authorization
-    if authorization is not None and authorization.type == "bearer" and authorization.token:
-        return authorization.token
     protocol, _, access_token = request.headers.get("Sec-WebSocket-Protocol", "").partition(",")
-    if protocol.strip() != BEARER_SUBPROTOCOL:
-        raise UnauthorizedError("handshake has no bearer token")
-    return access_token.strip()
+    if protocol.strip() == BEARER_SUBPROTOCOL and access_token:
+        return access_token.strip()
+    return get_bearer_token()

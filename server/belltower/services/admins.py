@@ -5,8 +5,8 @@ from sqlalchemy import select
 
 from belltower.database import db_session
 from belltower.errors import ConflictError
-from belltower.models.school import School
 from belltower.models.user import User
+from belltower.services.school_locks import lock_school
 
 
 def list_active_admin_ids() -> Sequence[UUID]:
@@ -16,8 +16,6 @@ def list_active_admin_ids() -> Sequence[UUID]:
 def require_other_active_admin(user: User) -> None:
     """Raise ConflictError if `user` is the last active admin. Call it before changing `user`."""
     # The school's row lock stops two admins from removing each other concurrently.
-    db_session.execute(
-        select(School.id).where(School.id == user.school_id).with_for_update(key_share=True)
-    )
+    lock_school()
     if list_active_admin_ids() == [user.id]:
         raise ConflictError("last_admin", f"user_id={user.id} is the school's last active admin")

@@ -7,9 +7,9 @@ from belltower.database import db_session, get_scoped_school_id
 from belltower.errors import ConflictError, InvalidInputError
 from belltower.models.campus_plan import CampusPlan
 from belltower.schemas.campus_plan import CampusPlanDetail, PlanBounds, PlanBoundsInput, PlanImage
-from belltower.services.campus_locks import lock_campus
 from belltower.services.images import delete_unused_image, store_image
 from belltower.services.rate_limits import RateLimit, enforce_rate_limit
+from belltower.services.school_locks import lock_school
 
 # A phone decodes the whole overlay, which takes 26 MB at this size.
 MAX_PLAN_SIDE_PIXELS = 2560
@@ -31,7 +31,7 @@ def replace_plan_image(upload: FileStorage) -> CampusPlanDetail:
     """Store the school's plan. A new version of the image keeps the bounds."""
     enforce_rate_limit(PLAN_UPLOAD_LIMIT, get_scoped_school_id())
     image = store_image(upload, MAX_PLAN_SIDE_PIXELS)
-    lock_campus()
+    lock_school()
     plan = _find_plan() or CampusPlan()
     previous_image_id = plan.image_id
     plan.image = image
@@ -42,7 +42,7 @@ def replace_plan_image(upload: FileStorage) -> CampusPlanDetail:
 
 def set_plan_bounds(bounds: PlanBoundsInput) -> CampusPlanDetail:
     _require_campus_sized_bounds(bounds)
-    lock_campus()
+    lock_school()
     plan = _find_plan()
     if plan is None:
         raise ConflictError("plan_image_missing", "bounds need an uploaded plan image")
@@ -52,7 +52,7 @@ def set_plan_bounds(bounds: PlanBoundsInput) -> CampusPlanDetail:
 
 
 def delete_campus_plan() -> None:
-    lock_campus()
+    lock_school()
     if plan := _find_plan():
         db_session.delete(plan)
         delete_unused_image(plan.image_id)

@@ -7,8 +7,8 @@ from belltower.errors import ConflictError
 from belltower.models.category import Category
 from belltower.models.event import Event
 from belltower.schemas.categories import CategoryDetail, CategoryInput, CategoryPage
-from belltower.services.campus_locks import lock_campus, lock_for_deletion
 from belltower.services.lookup import get_by_id
+from belltower.services.school_locks import lock_for_deletion, lock_school
 
 MAX_CATEGORY_COUNT = 50
 
@@ -19,7 +19,7 @@ def list_categories() -> CategoryPage:
 
 
 def create_category(values: CategoryInput) -> CategoryDetail:
-    lock_campus()
+    lock_school()
     _require_unique_name(values, category_id=None)
     if db_session.execute(select(func.count(Category.id))).scalar_one() >= MAX_CATEGORY_COUNT:
         raise ConflictError(
@@ -34,7 +34,7 @@ def create_category(values: CategoryInput) -> CategoryDetail:
 
 
 def update_category(category_id: UUID, values: CategoryInput) -> CategoryDetail:
-    lock_campus()
+    lock_school()
     category = get_by_id(Category, category_id)
     _require_unique_name(values, category_id)
     category.name, category.color, category.icon = values.name, values.color, values.icon

@@ -1,4 +1,4 @@
-"""What anyone who has a certificate's verify code may learn."""
+"""The public fields of a certificate, looked up by its verify code."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -14,7 +14,7 @@ from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 from belltower.services.schools import get_school, require_feature
 from belltower.services.verify_codes import parse_verify_code
 
-# High enough for a hall of people behind one address.
+# Counted per IP address, which a whole school may share.
 VERIFICATION_LIMIT = RateLimit("certificate_verification", 300, timedelta(minutes=1))
 
 
@@ -28,9 +28,9 @@ class VerifiedCertificate:
     verify_code: str
 
 
-def verify_certificate(code_text: str, client_address: str | None) -> VerifiedCertificate:
+def verify_certificate(code_text: str, ip_address: str | None) -> VerifiedCertificate:
     """Raises RateLimitedError, ForbiddenError, or NotFoundError for a revoked or unknown code."""
-    enforce_rate_limit(VERIFICATION_LIMIT, client_address)
+    enforce_rate_limit(VERIFICATION_LIMIT, ip_address)
     verify_code = parse_verify_code(code_text)
     statement = select_certificates().where(Certificate.verify_code == verify_code)
     row = db_session.execute(statement.execution_options(all_schools=True)).one_or_none()

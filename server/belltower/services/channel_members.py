@@ -15,7 +15,7 @@ from belltower.models.channel import Channel
 from belltower.models.channel_member import ChannelMember
 from belltower.models.chat_message import ChatMessage, MessageState
 from belltower.models.event import Event
-from belltower.models.registration import Registration, RegistrationStatus
+from belltower.models.registration import IS_ACTIVE_REGISTRATION, Registration
 from belltower.models.user import User
 from belltower.schemas.channels import ChannelUnreadCount
 from belltower.services.event_visibility import get_visible_event
@@ -30,7 +30,7 @@ def build_followers_subquery() -> Subquery:
     """Build `(channel_id, user_id)` rows. A pair can occur more than once."""
     return union_all(
         select(Registration.event_id.label("channel_id"), Registration.user_id).where(
-            Registration.status != RegistrationStatus.CANCELLED
+            IS_ACTIVE_REGISTRATION
         ),
         select(Event.id, Event.created_by),
         select(ChannelMember.channel_id, ChannelMember.user_id).where(ChannelMember.has_posted),

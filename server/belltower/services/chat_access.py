@@ -11,7 +11,7 @@ from belltower.models.channel_member import ChannelMember
 from belltower.models.chat_message import ChatMessage, MessageState
 from belltower.models.enums import Feature, Role
 from belltower.models.event import Event, EventStatus
-from belltower.models.registration import Registration, RegistrationStatus
+from belltower.models.registration import IS_ACTIVE_REGISTRATION, Registration, RegistrationStatus
 from belltower.models.user import User
 from belltower.schemas.channels import ReadOnlyReason
 from belltower.schemas.chat_messages import ChatMessageDetail
@@ -54,7 +54,7 @@ def find_read_only_reason(user: User, event: Event) -> ReadOnlyReason | None:
         select(Registration.status).where(
             Registration.event_id == event.id,
             Registration.user_id == user.id,
-            Registration.status != RegistrationStatus.CANCELLED,
+            IS_ACTIVE_REGISTRATION,
         )
     )
     if status is None:

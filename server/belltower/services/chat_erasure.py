@@ -13,7 +13,7 @@ from belltower.services.channel_log import lock_channel, take_next_sequence
 def remove_user_messages(user_id: UUID) -> None:
     """Remove a user's messages, reports, mutes and read marks, and inbox rows that quote them.
 
-    The caller holds the user's row lock, so no post of theirs is in progress.
+    The caller holds the user's row lock, so no post by `user_id` is in progress.
     """
     is_by_user = ChatMessage.author_id == user_id
     channel_ids = db_session.scalars(select(ChatMessage.channel_id).where(is_by_user).distinct())

@@ -48,18 +48,18 @@ def withdraw_deletion_request(user: User, request_id: UUID) -> None:
     user.deletion_requested_at = user.deletion_reminded_at = None
 
 
-def confirm_deletion_request(staff_user: User, request_id: UUID) -> DeletionRequest:
+def confirm_deletion_request(staff: User, request_id: UUID) -> DeletionRequest:
     requester = lock_user(request_id)
     if requester.deletion_requested_at is None:
         raise NotFoundError(DeletionRequest.__name__, request_id)
-    if requester.id == staff_user.id:
+    if requester.id == staff.id:
         raise ForbiddenError(
-            "own_deletion_request", f"user_id={staff_user.id} cannot confirm their own request"
+            "own_deletion_request", f"user_id={staff.id} cannot confirm their own request"
         )
     if requester.deleted_at is None:
         require_other_active_admin(requester)
         erase_user(requester)
-        record_audit_entry(staff_user, AuditAction.DELETION_CONFIRMED, subject_user_id=requester.id)
+        record_audit_entry(staff, AuditAction.DELETION_CONFIRMED, subject_user_id=requester.id)
     return _describe_request(requester)
 
 

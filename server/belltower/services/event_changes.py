@@ -13,7 +13,7 @@ from belltower.database import db_session
 from belltower.errors import ConflictError
 from belltower.models.enums import NotificationKind
 from belltower.models.event import Event
-from belltower.models.registration import Registration, RegistrationStatus
+from belltower.models.registration import IS_ACTIVE_REGISTRATION, Registration
 from belltower.services.event_sessions import SessionValues
 from belltower.services.notifications import notify_users
 from belltower.services.session_choices import find_overlapping_sessions
@@ -65,7 +65,7 @@ def apply_schedule_change(
     """Raises ConflictError if a booked session is removed without confirmation."""
     registrations = db_session.execute(
         select(Registration.id, Registration.user_id, Registration.session_ids).where(
-            Registration.event_id == event.id, Registration.status != RegistrationStatus.CANCELLED
+            Registration.event_id == event.id, IS_ACTIVE_REGISTRATION
         )
     )
     user_ids_by_change: dict[ScheduleChange, list[UUID]] = defaultdict(list)

@@ -10,7 +10,7 @@ from belltower.errors import ConflictError, NotFoundError
 from belltower.models.enums import NotificationKind
 from belltower.models.event import Event, EventStatus
 from belltower.models.event_session import EventSession
-from belltower.models.registration import Registration, RegistrationStatus
+from belltower.models.registration import IS_ACTIVE_REGISTRATION, Registration, RegistrationStatus
 from belltower.models.user import User
 from belltower.schemas.events import EventDetail, EventPage
 from belltower.services.certificate_revocation import revoke_ineligible_certificates
@@ -83,9 +83,7 @@ def _publish_locked_event(event: Event) -> None:
 def _cancel_registrations(event: Event) -> None:
     registration_ids = db_session.scalars(
         update(Registration)
-        .where(
-            Registration.event_id == event.id, Registration.status != RegistrationStatus.CANCELLED
-        )
+        .where(Registration.event_id == event.id, IS_ACTIVE_REGISTRATION)
         .values(status=RegistrationStatus.CANCELLED, needs_session_choice=False)
         .returning(Registration.id)
     ).all()

@@ -11,7 +11,7 @@ from belltower.database import db_session
 from belltower.errors import ConflictError, InvalidInputError, NotFoundError
 from belltower.models.enums import Role
 from belltower.models.event import Event, EventStatus
-from belltower.models.registration import Registration, RegistrationStatus
+from belltower.models.registration import IS_ACTIVE_REGISTRATION, Registration
 from belltower.models.user import User
 from belltower.models.venue import Venue
 from belltower.schemas.event_editing import EventSessionInput
@@ -84,7 +84,7 @@ def require_registered_roles_in_audience(event: Event, audience_roles: Collectio
         .join(Registration, Registration.user_id == User.id)
         .where(
             Registration.event_id == event.id,
-            Registration.status != RegistrationStatus.CANCELLED,
+            IS_ACTIVE_REGISTRATION,
             User.role.in_(set(event.audience_roles) - set(audience_roles)),
         )
         .distinct()

@@ -1,4 +1,4 @@
-"""The reading side of notifications."""
+"""Listing of notifications, and their read marks."""
 
 from datetime import datetime
 from uuid import UUID

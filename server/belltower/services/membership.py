@@ -1,12 +1,14 @@
-"""Decides from an ID token's claims whether an account belongs to a school."""
+"""Which accounts and addresses belong to a school."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass
 
+from belltower.models.enums import Role
 from belltower.models.school import School
 from belltower.schemas.users import MAX_NAME_LENGTH
 
 ENTRA_ORG_CLAIM = "tid"
+SCHOOL_ACCOUNT_ROLES = (Role.STAFF, Role.STUDENT)
 
 Claims = Mapping[str, object]
 
@@ -30,6 +32,11 @@ def get_member_identity(school: School, claims: Claims) -> MemberIdentity | None
         return None
     name = " ".join(_get_text(claims, "name").split())[:MAX_NAME_LENGTH]
     return MemberIdentity(str(claims["sub"]), email.lower(), name or local_part.lower())
+
+
+def is_email_allowed(school: School, email: str, role: Role) -> bool:
+    """Staff and students can sign in only with an address in the school's domains."""
+    return role not in SCHOOL_ACCOUNT_ROLES or email.partition("@")[2] in school.allowed_domains
 
 
 def _get_text(claims: Claims, claim_name: str) -> str:

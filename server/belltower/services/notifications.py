@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from belltower.database import db_session, get_scoped_school_id, run_after_commit
 from belltower.models.enums import NotificationKind
 from belltower.models.notification import Notification
-from belltower.models.registration import Registration, RegistrationStatus
+from belltower.models.registration import IS_ACTIVE_REGISTRATION, Registration
 from belltower.models.user import User
 from belltower.push import get_push_sender
 from belltower.realtime.broadcasts import broadcast_ids_on_commit
@@ -66,7 +66,7 @@ def list_registrant_ids(event_id: UUID) -> Sequence[UUID]:
     """Return the users who hold a seat at the event or wait for one."""
     return db_session.scalars(
         select(Registration.user_id).where(
-            Registration.event_id == event_id, Registration.status != RegistrationStatus.CANCELLED
+            Registration.event_id == event_id, IS_ACTIVE_REGISTRATION
         )
     ).all()
 

@@ -1,4 +1,4 @@
-"""An event's paper documents, for staff. Each function returns the file's title and the PDF."""
+"""An event's printable PDFs, for staff. Each function returns the file's title and the PDF."""
 
 from collections import defaultdict
 from collections.abc import Callable, Sequence

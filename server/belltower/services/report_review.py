@@ -1,4 +1,4 @@
-"""The staff side of message reports."""
+"""Listing and resolving of message reports, for staff."""
 
 from uuid import UUID
 

@@ -13,7 +13,6 @@ from belltower.models.enums import NotificationKind, Role
 from belltower.models.event import Event
 from belltower.models.notification import Notification
 from belltower.models.registration import Registration, RegistrationStatus
-from belltower.models.school import School
 from belltower.models.user import User
 from belltower.services.audit import record_audit_entry
 from belltower.services.auth_sessions import revoke_user_sessions
@@ -21,7 +20,6 @@ from belltower.services.notifications import notify_users
 from belltower.services.seats import lock_event, release_registration
 from belltower.services.sign_in_codes import revoke_sign_in_codes
 
-SCHOOL_ACCOUNT_ROLES = (Role.STAFF, Role.STUDENT)
 STAFF_NOTIFICATION_KINDS = (NotificationKind.MESSAGE_REPORT, NotificationKind.DELETION_REQUEST)
 
 
@@ -30,11 +28,6 @@ class RoleChange:
     user_id: UUID
     previous_role: Role
     role: Role
-
-
-def is_email_allowed(school: School, email: str, role: Role) -> bool:
-    """Staff and students can sign in only with an address in the school's domains."""
-    return role not in SCHOOL_ACCOUNT_ROLES or email.partition("@")[2] in school.allowed_domains
 
 
 def complete_role_changes(admin: User, changes: Sequence[RoleChange]) -> None:

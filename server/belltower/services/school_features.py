@@ -1,13 +1,11 @@
-from functools import partial
-
 from sqlalchemy import select
 
-from belltower.database import db_session, run_after_commit
+from belltower.database import db_session
 from belltower.models.audit_entry import AuditAction
 from belltower.models.auth_session import AuthSession
 from belltower.models.enums import Feature
 from belltower.models.user import User
-from belltower.realtime.broadcasts import broadcast_ids
+from belltower.realtime.broadcasts import broadcast_ids_on_commit
 from belltower.schemas.school_features import SchoolFeaturesUpdate
 from belltower.schemas.schools import SchoolDetail
 from belltower.services.audit import record_audit_entry
@@ -28,5 +26,5 @@ def update_features(admin: User, values: SchoolFeaturesUpdate) -> SchoolDetail:
         school.features = [feature for feature in Feature if states[feature]]
         record_audit_entry(admin, AuditAction.FEATURES_CHANGED, details=changed_states)
         user_ids = db_session.scalars(select(AuthSession.user_id).distinct()).all()
-        run_after_commit(partial(broadcast_ids, "refresh", user_ids))
+        broadcast_ids_on_commit("refresh", user_ids)
     return SchoolDetail.model_validate(school)

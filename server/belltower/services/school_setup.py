@@ -1,4 +1,4 @@
-"""What an operator does to a school from the command line."""
+"""The operations behind the command line's school commands."""
 
 import re
 from importlib.resources import files

@@ -1,4 +1,4 @@
-"""How an admin hands out sign-in codes: one on screen, or many as printed slips."""
+"""Issuing of sign-in codes by an admin: one on screen, or many as printed slips."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -1,24 +1,23 @@
 """An admin's changes to one user. Repeating a change has no further effect."""
 
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
 
-from belltower.database import db_session, run_after_commit
+from belltower.database import db_session
 from belltower.errors import ConflictError, NotFoundError
 from belltower.models.audit_entry import AuditAction
 from belltower.models.enums import Role
 from belltower.models.school import School
 from belltower.models.user import User
-from belltower.realtime.broadcasts import broadcast_ids
+from belltower.realtime.broadcasts import broadcast_ids_on_commit
 from belltower.schemas.users import UserCreate, UserDetail, UserUpdate
 from belltower.services.admins import require_other_active_admin
 from belltower.services.audit import record_audit_entry
+from belltower.services.membership import is_email_allowed
 from belltower.services.role_changes import (
     RoleChange,
     complete_role_changes,
-    is_email_allowed,
     revoke_access,
 )
 from belltower.services.seats import release_future_registrations
@@ -87,7 +86,7 @@ def _change_privileges(admin: User, user: User, role: Role, *, is_admin: bool) -
         complete_role_changes(admin, [RoleChange(user.id, previous_role, role)])
     if is_admin and not was_admin:
         record_audit_entry(admin, AuditAction.ADMIN_GRANTED, subject_user_id=user.id)
-        run_after_commit(partial(broadcast_ids, "refresh", [user.id]))
+        broadcast_ids_on_commit("refresh", [user.id])
     elif was_admin and not is_admin:
         record_audit_entry(admin, AuditAction.ADMIN_REVOKED, subject_user_id=user.id)
         revoke_access([user.id])

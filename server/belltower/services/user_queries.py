@@ -1,4 +1,4 @@
-"""The school's people as admins see them. Users whose data was deleted are left out."""
+"""User lists and details for admins. Users whose data was deleted are left out."""
 
 from typing import Any
 from uuid import UUID

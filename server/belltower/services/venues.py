@@ -8,9 +8,9 @@ from belltower.models.event import Event
 from belltower.models.event_session import EventSession
 from belltower.models.venue import Venue
 from belltower.schemas.venues import VenueDetail, VenueInput, VenuePage
-from belltower.services.campus_locks import lock_campus, lock_for_deletion
 from belltower.services.lookup import get_by_id
 from belltower.services.pagination import fetch_page
+from belltower.services.school_locks import lock_for_deletion, lock_school
 
 VENUE_PAGE_SIZE = 500
 
@@ -23,7 +23,7 @@ def list_venues(cursor: str | None) -> VenuePage:
 
 
 def create_venue(values: VenueInput) -> VenueDetail:
-    lock_campus()
+    lock_school()
     _require_unique_venue(values, venue_id=None)
     venue = Venue(**values.model_dump())
     db_session.add(venue)
@@ -32,7 +32,7 @@ def create_venue(values: VenueInput) -> VenueDetail:
 
 
 def update_venue(venue_id: UUID, values: VenueInput) -> VenueDetail:
-    lock_campus()
+    lock_school()
     venue = get_by_id(Venue, venue_id)
     _require_unique_venue(values, venue_id)
     for field_name, value in values:

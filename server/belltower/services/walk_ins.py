@@ -1,4 +1,4 @@
-"""People who arrive without a registration."""
+"""Check-in of users who have no registration."""
 
 from uuid import UUID, uuid4
 
@@ -9,7 +9,7 @@ from belltower.database import db_session
 from belltower.errors import ConflictError
 from belltower.models.enums import Role
 from belltower.models.event import Event, EventStatus
-from belltower.models.registration import Registration, RegistrationStatus
+from belltower.models.registration import IS_ACTIVE_REGISTRATION, Registration
 from belltower.models.user import User
 from belltower.schemas.attendees import Attendee, WalkInCandidatePage, WalkInCandidateQuery
 from belltower.schemas.checkins import ScanInput
@@ -55,9 +55,9 @@ def add_walk_in(staff: User, event_id: UUID, user_id: UUID) -> Attendee:
     user = lock_user(user_id, shared=True)
     event = lock_event(event_id)
     now = get_current_time()
-    is_running = event.status in (EventStatus.PUBLISHED, EventStatus.COMPLETED)
+    is_published = event.status in (EventStatus.PUBLISHED, EventStatus.COMPLETED)
     timing = EventTiming(event.status, event.start_at, event.end_at)
-    if not (is_running and timing.accepts_checkin(now, is_correction=True)):
+    if not (is_published and timing.accepts_checkin(now, is_correction=True)):
         raise ConflictError(
             "outside_checkin_window",
             f"event_id={event.id} has status={event.status} and start_at={event.start_at}",
@@ -98,6 +98,4 @@ def _list_eligible_roles(event: Event) -> list[Role]:
 
 
 def _build_active_condition(event: Event) -> ColumnElement[bool]:
-    return (Registration.event_id == event.id) & (
-        Registration.status != RegistrationStatus.CANCELLED
-    )
+    return (Registration.event_id == event.id) & (IS_ACTIVE_REGISTRATION)

@@ -38,7 +38,7 @@ def require_access(
             if access is Access.PUBLIC:
                 _read_body(max_body_bytes)
                 return view(*args, **kwargs)
-            g.auth_session_id = decode_access_token(_get_bearer_token())
+            g.auth_session_id = decode_access_token(get_bearer_token())
             # Reading first keeps a slow upload from holding a database connection.
             _read_body(max_body_bytes)
             g.user = authenticate_session(g.auth_session_id)
@@ -61,7 +61,7 @@ def get_current_auth_session_id() -> UUID:
     return auth_session_id
 
 
-def _get_bearer_token() -> str:
+def get_bearer_token() -> str:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise UnauthorizedError("Authorization header has no bearer token")

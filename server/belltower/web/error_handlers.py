@@ -5,13 +5,13 @@ from http import HTTPStatus
 import structlog
 from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
-from pydantic.alias_generators import to_camel
 from sqlalchemy import exc
 
 from belltower.documents.errors import DocumentError
 from belltower.errors import (
     ApiError,
     ConflictError,
+    DatabaseUnavailableError,
     InvalidInputError,
     RateLimitedError,
     ServiceUnavailableError,
@@ -20,6 +20,7 @@ from belltower.errors import (
 logger = structlog.get_logger()
 
 UNAVAILABLE_RETRY_AFTER_SECONDS = 2
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 
 def register_error_handlers(app: APIFlask) -> None:
@@ -27,15 +28,12 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(DocumentError, _handle_document_error)
     app.register_error_handler(exc.IntegrityError, _handle_integrity_error)
-    for error_class in (exc.OperationalError, exc.InterfaceError, exc.TimeoutError):
+    for error_class in DATABASE_OUTAGE_ERRORS:
         app.register_error_handler(error_class, _handle_database_outage)
 
 
 def _build_error_response(error: ApiError, status: int) -> Response:
-    details = {to_camel(name): value for name, value in error.details.items()}
-    response = jsonify(
-        error=error.code, message=error.message, fields=error.fields, details=details
-    )
+    response = jsonify(error.build_body())
     response.status_code = status
     return response
 
@@ -84,6 +82,4 @@ def _handle_integrity_error(error: exc.IntegrityError) -> Response:
 
 def _handle_database_outage(error: exc.SQLAlchemyError) -> Response:
     logger.warning("database_unavailable", error_class=type(error.__cause__ or error).__name__)
-    return _handle_api_error(
-        ServiceUnavailableError("service_unavailable", "the database is unavailable or busy")
-    )
+    return _handle_api_error(DatabaseUnavailableError())

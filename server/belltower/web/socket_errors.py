@@ -2,11 +2,14 @@
 
 import structlog
 from pydantic import ValidationError
-from pydantic.alias_generators import to_camel
-from sqlalchemy import exc
 
-from belltower.errors import ApiError, InvalidInputError, ServiceUnavailableError
+from belltower.errors import (
+    ApiError,
+    DatabaseUnavailableError,
+    InvalidInputError,
+)
 from belltower.schemas.socket_frames import ErrorFrame, FrameReference
+from belltower.web.error_handlers import DATABASE_OUTAGE_ERRORS
 
 logger = structlog.get_logger()
 
@@ -17,14 +20,7 @@ def build_error_frame(cause: Exception, frame_text: str | bytes) -> ErrorFrame:
         reference = FrameReference.model_validate_json(frame_text)
     except ValidationError:
         reference = FrameReference()
-    return ErrorFrame(
-        error=error.code,
-        message=error.message,
-        fields=error.fields,
-        details={to_camel(name): value for name, value in error.details.items()},
-        channel_id=reference.channel_id,
-        client_message_id=reference.client_message_id,
-    )
+    return ErrorFrame.model_validate(error.build_body() | reference.model_dump())
 
 
 def _convert_to_api_error(cause: Exception) -> ApiError:
@@ -35,7 +31,7 @@ def _convert_to_api_error(cause: Exception) -> ApiError:
         return InvalidInputError(
             {".".join(map(str, item["loc"][1:])) or "frame": item["msg"] for item in cause.errors()}
         )
-    if isinstance(cause, exc.OperationalError | exc.InterfaceError | exc.TimeoutError):
-        return ServiceUnavailableError("service_unavailable", "the database is unavailable or busy")
+    if isinstance(cause, DATABASE_OUTAGE_ERRORS):
+        return DatabaseUnavailableError()
     logger.error("socket_frame_failed", exc_info=cause)
     return ApiError("internal_server_error", "the frame could not be handled")

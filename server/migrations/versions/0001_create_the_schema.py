@@ -383,6 +383,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_event_category_id"), "event", ["category_id"], unique=False)
     op.create_index(op.f("ix_event_cover_image_id"), "event", ["cover_image_id"], unique=False)
+    op.create_index(op.f("ix_event_created_by"), "event", ["created_by"], unique=False)
     op.create_index(
         op.f("ix_event_school_id_status_start_at_id"),
         "event",
@@ -946,6 +947,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_event_venue_id"), table_name="event")
     op.drop_index(op.f("ix_event_series_id"), table_name="event")
     op.drop_index(op.f("ix_event_school_id_status_start_at_id"), table_name="event")
+    op.drop_index(op.f("ix_event_created_by"), table_name="event")
     op.drop_index(op.f("ix_event_cover_image_id"), table_name="event")
     op.drop_index(op.f("ix_event_category_id"), table_name="event")
     op.drop_table("event")

@@ -1,4 +1,7 @@
-"""Locks for changes to a school's venues, categories and campus plan."""
+"""Locks for changes to a school's admins, venues, categories and campus plan.
+
+Take them after any user lock, and before any event or channel lock.
+"""
 
 from uuid import UUID
 
@@ -9,7 +12,7 @@ from belltower.models.school import School
 from belltower.services.lookup import ModelT, get_by_id
 
 
-def lock_campus() -> None:
+def lock_school() -> None:
     """Serialize the school's changes until commit, so that uniqueness and count checks hold."""
     # FOR NO KEY UPDATE does not block inserts of rows that refer to the school.
     db_session.execute(
@@ -19,7 +22,7 @@ def lock_campus() -> None:
 
 def lock_for_deletion(model: type[ModelT], row_id: UUID) -> ModelT:
     """Return the row once no other transaction can add a reference to it."""
-    lock_campus()
+    lock_school()
     row = get_by_id(model, row_id)
     db_session.refresh(row, with_for_update=True)
     return row
