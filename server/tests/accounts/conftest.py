@@ -26,11 +26,11 @@ def unreachable_url():
 
 
 @pytest.fixture
-def flow(app, factory, store, provider_url):
+def sign_in_flow(app, factory, store, provider_url):
     store.update(factory.school, oidc_issuer=provider_url)
     return SignInFlow(app, factory.school, provider_url)
 
 
 @pytest.fixture
-def history(factory, staff_client, time_machine):
+def user_history(factory, staff_client, time_machine):
     return create_user_history(factory, staff_client, time_machine)

@@ -45,10 +45,10 @@ def test_new_school_has_seven_categories(create_school, store):
 
 def test_first_admin_signs_in_as_an_admin(app, create_school, store, provider_url):
     create_school({"--issuer": provider_url})
-    flow = SignInFlow(app, store.list_rows(School)[0], provider_url)
+    sign_in_flow = SignInFlow(app, store.list_rows(School)[0], provider_url)
     claims = build_google_claims("head@hillcrest.example", hd="hillcrest.example", name="Ada Head")
 
-    me = flow.get_me(flow.sign_in(claims)).json
+    me = sign_in_flow.get_me(sign_in_flow.sign_in(claims)).json
 
     assert (me["name"], me["role"], me["isAdmin"]) == ("Ada Head", "staff", True)
 

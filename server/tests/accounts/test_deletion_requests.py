@@ -110,8 +110,8 @@ def test_concurrent_confirmations_leave_one_admin(factory):
     admins = [create_requester(factory, role="staff", is_admin=True) for _ in range(2)]
     clients = [factory.create_client(role="staff") for _ in admins]
 
-    with ThreadPoolExecutor(2) as pool:
-        responses = list(pool.map(confirm_request, clients, admins))
+    with ThreadPoolExecutor(2) as executor:
+        responses = list(executor.map(confirm_request, clients, admins))
 
     assert sorted(response.status_code for response in responses) == [200, 409]
 

@@ -7,15 +7,15 @@ from tests.support.chat import create_message, create_registered_client
 from tests.support.personal_data import EMAIL, MESSAGE_TEXT, NAME, PUSH_TOKEN
 
 
-def test_export_has_the_account_and_its_devices(history):
-    export = history.client.get("/me/export").json
+def test_export_has_the_account_and_its_devices(user_history):
+    export = user_history.client.get("/me/export").json
 
     assert (export["account"]["name"], export["account"]["email"]) == (NAME, EMAIL)
     assert [device["pushToken"] for device in export["devices"]] == [PUSH_TOKEN]
 
 
-def test_export_has_registrations_scans_and_certificates(history):
-    export = history.client.get("/me/export").json
+def test_export_has_registrations_scans_and_certificates(user_history):
+    export = user_history.client.get("/me/export").json
 
     (registration,) = export["registrations"]
     assert (registration["event"], registration["sessions"]) == (
@@ -26,21 +26,21 @@ def test_export_has_registrations_scans_and_certificates(history):
     assert [item["verifyCode"] for item in export["certificates"]] == ["VERIFYCODE"]
 
 
-def test_export_has_chat_messages_and_reports(history):
-    export = history.client.get("/me/export").json
+def test_export_has_chat_messages_and_reports(user_history):
+    export = user_history.client.get("/me/export").json
 
     assert [message["text"] for message in export["chatMessages"]] == [MESSAGE_TEXT]
     assert [report["reason"] for report in export["reportsMade"]] == ["spam"]
 
 
-def test_staff_export_has_their_scans_but_no_attendee(history, staff_client):
+def test_staff_export_has_their_scans_but_no_attendee(user_history, staff_client):
     response = staff_client.get("/me/export")
 
     assert len(response.json["scansMade"]) == 1
     assert [text for text in (NAME, EMAIL, MESSAGE_TEXT) if text in response.text] == []
 
 
-def test_export_of_a_new_user_has_no_rows_of_others(history, student_client):
+def test_export_of_a_new_user_has_no_rows_of_others(user_history, student_client):
     export = student_client.get("/me/export").json
 
     filled_sections = {name for name, value in export.items() if value}

@@ -14,22 +14,24 @@ from tests.support.assertions import get_error
 from tests.support.sign_in import APP_STATE, build_google_claims, get_query
 
 
-def test_member_signs_in_with_the_default_role(flow):
-    me = flow.get_me(flow.sign_in()).json
+def test_member_signs_in_with_the_default_role(sign_in_flow):
+    me = sign_in_flow.get_me(sign_in_flow.sign_in()).json
 
     assert (me["name"], me["email"]) == ("Maya Okafor", "maya@northfield.example")
     assert (me["role"], me["isAdmin"]) == ("student", False)
 
 
-def test_account_of_another_school_is_refused_and_not_stored(flow, store):
-    response = flow.sign_in(build_google_claims("tom@riverside.example", hd="riverside.example"))
+def test_account_of_another_school_is_refused_and_not_stored(sign_in_flow, store):
+    response = sign_in_flow.sign_in(
+        build_google_claims("tom@riverside.example", hd="riverside.example")
+    )
 
     assert get_error(response) == (403, "school_mismatch")
     assert store.count_rows(User) == 0
 
 
-def test_provider_request_has_its_own_state_nonce_and_pkce_and_asks_for_an_account(flow):
-    query = get_query(flow.authorize().location)
+def test_provider_request_has_its_own_state_nonce_and_pkce_and_asks_for_an_account(sign_in_flow):
+    query = get_query(sign_in_flow.authorize().location)
 
     assert query["prompt"] == "select_account"
     assert query["scope"] == "openid email profile"
@@ -39,8 +41,8 @@ def test_provider_request_has_its_own_state_nonce_and_pkce_and_asks_for_an_accou
     assert query["state"] != APP_STATE
 
 
-def test_app_redirect_has_only_the_code_and_the_app_state(flow):
-    query = flow.call_back(flow.choose_account())
+def test_app_redirect_has_only_the_code_and_the_app_state(sign_in_flow):
+    query = sign_in_flow.call_back(sign_in_flow.choose_account())
 
     assert query == {"code": query["code"], "state": APP_STATE}
 
@@ -56,49 +58,49 @@ def test_app_redirect_has_only_the_code_and_the_app_state(flow):
         {"state": ""},
     ],
 )
-def test_invalid_authorization_request_is_refused_without_a_redirect(flow, parameters):
-    assert get_error(flow.authorize(**parameters)) == (422, "invalid_input")
+def test_invalid_authorization_request_is_refused_without_a_redirect(sign_in_flow, parameters):
+    assert get_error(sign_in_flow.authorize(**parameters)) == (422, "invalid_input")
 
 
-def test_unknown_school_returns_to_the_app_with_an_error(flow):
-    response = flow.authorize(school_id=str(uuid4()))
+def test_unknown_school_returns_to_the_app_with_an_error(sign_in_flow):
+    response = sign_in_flow.authorize(school_id=str(uuid4()))
 
     assert response.location == f"belltower://auth?error=not_found&state={APP_STATE}"
 
 
 def test_unreachable_provider_returns_to_the_app_with_a_retryable_error(
-    flow, store, unreachable_url
+    sign_in_flow, store, unreachable_url
 ):
-    store.update(flow.school, oidc_issuer=unreachable_url)
+    store.update(sign_in_flow.school, oidc_issuer=unreachable_url)
 
-    query = get_query(flow.authorize().location)
+    query = get_query(sign_in_flow.authorize().location)
 
     assert query == {"error": "temporarily_unavailable", "state": APP_STATE}
 
 
-def test_provider_outage_during_the_callback_is_retryable(flow, store, unreachable_url):
-    callback_query = flow.choose_account()
-    store.update(flow.school, oidc_issuer=unreachable_url)
+def test_provider_outage_during_the_callback_is_retryable(sign_in_flow, store, unreachable_url):
+    callback_query = sign_in_flow.choose_account()
+    store.update(sign_in_flow.school, oidc_issuer=unreachable_url)
 
-    assert flow.call_back(callback_query)["error"] == "temporarily_unavailable"
-
-
-def test_refusal_at_the_provider_returns_access_denied(flow):
-    callback_query = flow.submit_provider_form({"action": "deny"})
-
-    assert flow.call_back(callback_query) == {"error": "access_denied", "state": APP_STATE}
+    assert sign_in_flow.call_back(callback_query)["error"] == "temporarily_unavailable"
 
 
-def test_callback_in_another_browser_issues_no_code(flow, store):
-    callback_query = flow.choose_account()
-    flow.browser.delete_cookie("session")
+def test_refusal_at_the_provider_returns_access_denied(sign_in_flow):
+    callback_query = sign_in_flow.submit_provider_form({"action": "deny"})
 
-    assert flow.call_back(callback_query) == {"error": "sign_in_failed"}
+    assert sign_in_flow.call_back(callback_query) == {"error": "access_denied", "state": APP_STATE}
+
+
+def test_callback_in_another_browser_issues_no_code(sign_in_flow, store):
+    callback_query = sign_in_flow.choose_account()
+    sign_in_flow.browser.delete_cookie("session")
+
+    assert sign_in_flow.call_back(callback_query) == {"error": "sign_in_failed"}
     assert store.count_rows(AuthorizationCode) == 0
 
 
-def test_callback_with_another_state_issues_no_code(flow):
-    query = flow.call_back(flow.choose_account() | {"state": "other"})
+def test_callback_with_another_state_issues_no_code(sign_in_flow):
+    query = sign_in_flow.call_back(sign_in_flow.choose_account() | {"state": "other"})
 
     assert query == {"error": "sign_in_failed", "state": APP_STATE}
 
@@ -106,12 +108,12 @@ def test_callback_with_another_state_issues_no_code(flow):
 @pytest.mark.parametrize(
     ("parameter", "value"), [("nonce", "other-nonce"), ("client_id", "other-client")]
 )
-def test_provider_code_for_another_request_issues_no_code(flow, parameter, value):
-    page_url = flow.authorize().location
+def test_provider_code_for_another_request_issues_no_code(sign_in_flow, parameter, value):
+    page_url = sign_in_flow.authorize().location
     original_parameter = f"{parameter}={get_query(page_url)[parameter]}"
     altered_url = page_url.replace(original_parameter, f"{parameter}={value}")
 
-    query = flow.call_back(flow.choose_account(provider_page_url=altered_url))
+    query = sign_in_flow.call_back(sign_in_flow.choose_account(provider_page_url=altered_url))
 
     assert query["error"] == "sign_in_failed"
 
@@ -119,28 +121,31 @@ def test_provider_code_for_another_request_issues_no_code(flow, parameter, value
 @pytest.mark.parametrize(
     "claims", [{"iss": "https://other.example"}, {"aud": "other-client"}, {"exp": 1}]
 )
-def test_invalid_id_token_issues_no_code(flow, claims):
-    query = flow.call_back(flow.choose_account(build_google_claims(**claims)))
+def test_invalid_id_token_issues_no_code(sign_in_flow, claims):
+    query = sign_in_flow.call_back(sign_in_flow.choose_account(build_google_claims(**claims)))
 
     assert query["error"] == "sign_in_failed"
 
 
-def test_rate_limited_sign_in_returns_to_the_app(flow, monkeypatch):
+def test_rate_limited_sign_in_returns_to_the_app(sign_in_flow, monkeypatch):
     limit = replace(school_sign_in.PROVIDER_CALL_LIMIT, max_attempt_count=1)
     monkeypatch.setattr(school_sign_in, "PROVIDER_CALL_LIMIT", limit)
-    flow.authorize()
+    sign_in_flow.authorize()
 
-    assert get_query(flow.authorize().location) == {"error": "rate_limited", "state": APP_STATE}
+    assert get_query(sign_in_flow.authorize().location) == {
+        "error": "rate_limited",
+        "state": APP_STATE,
+    }
 
 
-def test_abandoned_attempts_do_not_grow_the_cookie(flow):
+def test_abandoned_attempts_do_not_grow_the_cookie(sign_in_flow):
     for _ in range(12):
-        flow.authorize()
+        sign_in_flow.authorize()
 
-    assert len(flow.browser.get_cookie("session").value) < 1500
+    assert len(sign_in_flow.browser.get_cookie("session").value) < 1500
 
 
-def test_no_database_connection_is_held_while_the_provider_answers(flow, monkeypatch):
+def test_no_database_connection_is_held_while_the_provider_answers(sign_in_flow, monkeypatch):
     connection_counts = []
     send_request = requests.Session.send
 
@@ -151,7 +156,7 @@ def test_no_database_connection_is_held_while_the_provider_answers(flow, monkeyp
 
     monkeypatch.setattr(requests.Session, "send", record_connection_count)
 
-    flow.sign_in()
+    sign_in_flow.sign_in()
 
     assert set(connection_counts) == {0}
 
@@ -161,13 +166,16 @@ def test_only_google_may_omit_the_issuer_scheme():
     assert "sso.example" not in list_issuer_spellings("https://sso.example")
 
 
-def test_development_provider_lists_every_test_login(flow):
-    page = requests.get(flow.authorize().location).text
+def test_development_provider_lists_every_test_login(sign_in_flow):
+    page = requests.get(sign_in_flow.authorize().location).text
 
     assert [login.name for login in TEST_LOGINS if login.name not in page] == []
 
 
-def test_development_login_signs_in(flow):
-    query = flow.call_back(flow.submit_provider_form({"sub": STUDENT_LOGIN.email}))
+def test_development_login_signs_in(sign_in_flow):
+    query = sign_in_flow.call_back(sign_in_flow.submit_provider_form({"sub": STUDENT_LOGIN.email}))
 
-    assert flow.get_me(flow.exchange_code(query["code"])).json["name"] == STUDENT_LOGIN.name
+    assert (
+        sign_in_flow.get_me(sign_in_flow.exchange_code(query["code"])).json["name"]
+        == STUDENT_LOGIN.name
+    )

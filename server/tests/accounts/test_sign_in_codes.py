@@ -15,7 +15,7 @@ from belltower.services.sign_in_codes import (
 from tests.support.assertions import get_error
 from tests.support.table_search import find_text_in_tables
 
-REFUSAL = (403, "invalid_sign_in_code")
+INVALID_CODE_ERROR = (403, "invalid_sign_in_code")
 
 
 @pytest.fixture
@@ -77,12 +77,12 @@ def test_code_works_once(parent, issue_code, redeem_code):
     code = issue_code(parent)
     redeem_code(code)
 
-    assert get_error(redeem_code(code)) == REFUSAL
+    assert get_error(redeem_code(code)) == INVALID_CODE_ERROR
 
 
 def test_concurrent_redemptions_sign_in_once(parent, issue_code, redeem_code):
-    with ThreadPoolExecutor(4) as pool:
-        responses = list(pool.map(redeem_code, [issue_code(parent)] * 4))
+    with ThreadPoolExecutor(4) as executor:
+        responses = list(executor.map(redeem_code, [issue_code(parent)] * 4))
 
     assert sorted(response.status_code for response in responses) == [200, 403, 403, 403]
 
@@ -102,14 +102,14 @@ def test_code_expires_after_14_days(parent, issue_code, redeem_code, time_machin
     code = issue_code(parent)
     time_machine.move_to(get_current_time() + timedelta(days=14))
 
-    assert get_error(redeem_code(code)) == REFUSAL
+    assert get_error(redeem_code(code)) == INVALID_CODE_ERROR
 
 
 def test_new_code_replaces_the_earlier_one(parent, issue_code, redeem_code):
     earlier_code = issue_code(parent)
     issue_code(parent)
 
-    assert get_error(redeem_code(earlier_code)) == REFUSAL
+    assert get_error(redeem_code(earlier_code)) == INVALID_CODE_ERROR
 
 
 @pytest.mark.parametrize("role", ["student", "staff"])
@@ -125,7 +125,7 @@ def test_code_stops_working_when_its_user_is_no_longer_eligible(
     code = issue_code(parent)
     store.update(parent, **change)
 
-    assert get_error(redeem_code(code)) == REFUSAL
+    assert get_error(redeem_code(code)) == INVALID_CODE_ERROR
 
 
 def test_repeated_failures_block_even_a_valid_code(

@@ -19,28 +19,28 @@ def delete_user(staff_client):
 
 
 @pytest.mark.parametrize("text", [*NAME.split(), EMAIL, SSO_SUBJECT, PUSH_TOKEN, MESSAGE_TEXT])
-def test_personal_data_is_in_no_column_of_any_table(history, delete_user, engine, text):
+def test_personal_data_is_in_no_column_of_any_table(user_history, delete_user, engine, text):
     assert find_text_in_tables(engine, text) != []
 
-    delete_user(history.client)
+    delete_user(user_history.client)
 
     assert find_text_in_tables(engine, text) == []
 
 
 def test_only_attendance_and_the_audit_log_refer_to_the_anonymous_user(
-    history, delete_user, engine
+    user_history, delete_user, engine
 ):
-    delete_user(history.client)
+    delete_user(user_history.client)
 
-    assert find_text_in_tables(engine, str(history.user.id)) == [
+    assert find_text_in_tables(engine, str(user_history.user.id)) == [
         "audit_entry.subject_user_id",
         "registration.user_id",
         "user_account.id",
     ]
 
 
-def test_certificates_are_revoked(history, delete_user, store):
-    delete_user(history.client)
+def test_certificates_are_revoked(user_history, delete_user, store):
+    delete_user(user_history.client)
 
     assert store.count_rows(Certificate) == 0
 
@@ -51,11 +51,11 @@ def test_access_token_gets_401(student_client, delete_user):
     assert student_client.get("/me").status_code == 401
 
 
-def test_attendance_counts_are_unchanged(history, delete_user, store):
-    delete_user(history.client)
+def test_attendance_counts_are_unchanged(user_history, delete_user, store):
+    delete_user(user_history.client)
 
     assert store.count_rows(Registration, status="checked_in") == 1
-    assert store.reload(history.event).taken_seat_count == 1
+    assert store.reload(user_history.event).taken_seat_count == 1
 
 
 def test_future_seat_goes_to_the_waitlist(factory, student_client, delete_user, store):
@@ -69,7 +69,7 @@ def test_future_seat_goes_to_the_waitlist(factory, student_client, delete_user, 
     assert_seat_invariants(store, event.id)
 
 
-def test_teacher_leaves_hosted_slots_and_announcements(factory, delete_user, engine):
+def test_teachers_name_is_removed_from_slots_and_announcements(factory, delete_user, engine):
     teacher_client = factory.create_client(role="staff", name=NAME)
     slot = factory.build_session(host_name=NAME)
     event = factory.create_event([slot], created_by=teacher_client.user.id)
@@ -89,11 +89,11 @@ def test_namesake_host_in_another_school_is_kept(factory, other_factory, delete_
     assert store.reload(event.sessions[0]).host_name == NAME
 
 
-def test_deleted_member_who_signs_in_again_is_a_new_user(factory, flow, delete_user):
+def test_deleted_member_who_signs_in_again_is_a_new_user(factory, sign_in_flow, delete_user):
     client = factory.create_client(role="staff", email=EMAIL, sso_subject=SSO_SUBJECT)
     delete_user(client)
 
-    me = flow.get_me(flow.sign_in(build_google_claims(EMAIL), SSO_SUBJECT)).json
+    me = sign_in_flow.get_me(sign_in_flow.sign_in(build_google_claims(EMAIL), SSO_SUBJECT)).json
 
     assert me["id"] != str(client.user.id)
     assert me["role"] == "student"

@@ -4,7 +4,7 @@ import pytest
 
 
 @pytest.fixture
-def upload(admin_client):
+def upload_file(admin_client):
     """Posts CSV text or file bytes to an import route."""
 
     def post_file(path, content, **query):

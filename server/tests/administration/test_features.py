@@ -34,7 +34,9 @@ def test_repeated_update_is_audited_once(admin_client, read_audit_log):
 def test_update_tells_signed_in_users_to_refresh(admin_client, student_client, monkeypatch):
     broadcasts = []
     monkeypatch.setattr(
-        school_features, "broadcast_ids", lambda topic, ids: broadcasts.append((topic, set(ids)))
+        school_features,
+        "broadcast_ids_on_commit",
+        lambda topic, ids: broadcasts.append((topic, set(ids))),
     )
 
     admin_client.patch("/school/features", json={"chat": False})

@@ -32,27 +32,27 @@ def build_workbook():
         pytest.param(build_workbook(), id="xlsx-with-title-row"),
     ],
 )
-def test_format_gives_the_same_venue(store, upload, content):
-    upload("/venues/import", content)
+def test_format_gives_the_same_venue(store, upload_file, content):
+    upload_file("/venues/import", content)
 
     [venue] = store.list_rows(Venue)
     assert (venue.name, venue.building, venue.floor) == ("Café", "Main", "1")
     assert (venue.lat, venue.lng, venue.notes) == (42.5, -71.25, "By the door")
 
 
-def test_windows_1252_is_refused_with_the_remedy(upload):
-    response = upload("/venues/import", CLEAN_FILE.encode("cp1252"))
+def test_windows_1252_is_refused_with_the_remedy(upload_file):
+    response = upload_file("/venues/import", CLEAN_FILE.encode("cp1252"))
 
     assert response.status_code == 422
     assert "CSV UTF-8" in response.json["fields"]["file"]
 
 
-def test_file_over_the_size_limit_is_refused(upload):
-    assert upload("/venues/import", b"a" * (MAX_FILE_BYTES + 1)).status_code == 413
+def test_file_over_the_size_limit_is_refused(upload_file):
+    assert upload_file("/venues/import", b"a" * (MAX_FILE_BYTES + 1)).status_code == 413
 
 
-def test_file_over_the_row_limit_is_refused(upload):
-    response = upload("/venues/import", "name\n" + "Room\n" * 20_001)
+def test_file_over_the_row_limit_is_refused(upload_file):
+    response = upload_file("/venues/import", "name\n" + "Room\n" * 20_001)
 
     assert get_error(response) == (422, "too_many_rows")
 
@@ -62,7 +62,7 @@ def test_request_without_file_is_refused(admin_client):
 
 
 @pytest.mark.parametrize("path", ["/users/import", "/venues/import"])
-def test_no_connection_is_held_while_parsing(upload, monkeypatch, path):
+def test_no_connection_is_held_while_parsing(upload_file, monkeypatch, path):
     connection_counts = []
 
     def record_connection_count(_content, _columns):
@@ -71,6 +71,6 @@ def test_no_connection_is_held_while_parsing(upload, monkeypatch, path):
 
     monkeypatch.setattr(files, "read_spreadsheet", record_connection_count)
 
-    upload(path, CLEAN_FILE)
+    upload_file(path, CLEAN_FILE)
 
     assert connection_counts == [0]

@@ -7,11 +7,11 @@ from tests.support.assertions import assert_seat_invariants, get_error
 
 
 @pytest.fixture(params=["patch", "import"])
-def change_role(request, update_user, upload):
+def change_role(request, update_user, upload_file):
     """Both ways to change a role must have the same consequences."""
     if request.param == "patch":
         return lambda user, role: update_user(user, role=role)
-    return lambda user, role: upload(
+    return lambda user, role: upload_file(
         "/users/import", f"name,email,role\n{user.name},{user.email},{role}"
     )
 
@@ -79,13 +79,15 @@ def test_role_change_is_audited(factory, admin_client, change_role, read_audit_l
     assert expected in read_audit_log()
 
 
-def test_import_does_not_promote_user_whose_role_also_changes(factory, store, upload):
+def test_import_does_not_promote_user_whose_role_also_changes(factory, store, upload_file):
     event = factory.create_event(capacity=1, audience_roles=["student"])
     users = [factory.create_user(), factory.create_user()]
     for user in users:
         factory.create_registration(event, user)
 
-    upload("/users/import", "name,email,role\n" + "".join(f"A,{u.email},parent\n" for u in users))
+    upload_file(
+        "/users/import", "name,email,role\n" + "".join(f"A,{u.email},parent\n" for u in users)
+    )
 
     assert store.count_rows(Notification, kind="promotion") == 0
     assert store.reload(event).taken_seat_count == 0

@@ -7,11 +7,11 @@ from belltower.models.audit_entry import AuditEntry
 from belltower.models.user import User
 from tests.support.assertions import assert_seat_invariants, get_error
 
-PARENT = {"name": "Dana Okafor", "email": "Dana@Mail.example", "role": "parent"}
+PARENT_BODY = {"name": "Dana Okafor", "email": "Dana@Mail.example", "role": "parent"}
 
 
 def test_create_parent_with_personal_address(admin_client):
-    response = admin_client.post("/users", json=PARENT)
+    response = admin_client.post("/users", json=PARENT_BODY)
 
     assert response.status_code == 201
     assert (response.json["email"], response.json["state"]) == (
@@ -21,9 +21,9 @@ def test_create_parent_with_personal_address(admin_client):
 
 
 def test_repeated_create_names_the_existing_user(admin_client):
-    user_id = admin_client.post("/users", json=PARENT).json["id"]
+    user_id = admin_client.post("/users", json=PARENT_BODY).json["id"]
 
-    response = admin_client.post("/users", json=PARENT)
+    response = admin_client.post("/users", json=PARENT_BODY)
 
     assert get_error(response) == (409, "duplicate_email")
     assert response.json["details"] == {"existingId": user_id}
@@ -31,14 +31,14 @@ def test_repeated_create_names_the_existing_user(admin_client):
 
 @pytest.mark.parametrize("role", ["staff", "student"])
 def test_create_school_role_needs_school_address(admin_client, role):
-    response = admin_client.post("/users", json=PARENT | {"role": role})
+    response = admin_client.post("/users", json=PARENT_BODY | {"role": role})
 
     assert get_error(response) == (409, "email_outside_school")
 
 
 @pytest.mark.parametrize("email", ["dana", "a@b", "a b@mail.example", "\u212aim@mail.example"])
 def test_create_rejects_invalid_email(admin_client, email):
-    assert admin_client.post("/users", json=PARENT | {"email": email}).status_code == 422
+    assert admin_client.post("/users", json=PARENT_BODY | {"email": email}).status_code == 422
 
 
 def test_edit_corrects_name_and_email(factory, update_user):

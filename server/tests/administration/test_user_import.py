@@ -7,12 +7,12 @@ from belltower.models.user import User
 from tests.support.assertions import record_queries
 
 HEADER = "name,email,role\n"
-MAYA = "Maya Okafor,maya@northfield.example,student\n"
+MAYA_ROW = "Maya Okafor,maya@northfield.example,student\n"
 
 
 @pytest.fixture
-def import_users(upload):
-    return partial(upload, "/users/import")
+def import_users(upload_file):
+    return partial(upload_file, "/users/import")
 
 
 def get_counts(response):
@@ -22,7 +22,7 @@ def get_counts(response):
 def test_import_creates_and_updates_by_email(factory, store, import_users):
     liam = factory.create_user(name="liam", email="liam@northfield.example")
 
-    response = import_users(HEADER + MAYA + "Liam Chen,LIAM@Northfield.example,student")
+    response = import_users(HEADER + MAYA_ROW + "Liam Chen,LIAM@Northfield.example,student")
 
     assert get_counts(response) == (1, 1, 0)
     assert store.reload(liam).name == "Liam Chen"
@@ -30,7 +30,7 @@ def test_import_creates_and_updates_by_email(factory, store, import_users):
 
 
 def test_dry_run_previews_without_writing(store, import_users):
-    response = import_users(HEADER + MAYA, dryRun="true")
+    response = import_users(HEADER + MAYA_ROW, dryRun="true")
 
     assert response.json["sampleRows"] == [
         {
@@ -44,9 +44,9 @@ def test_dry_run_previews_without_writing(store, import_users):
 
 
 def test_second_import_changes_nothing(store, import_users):
-    import_users(HEADER + MAYA)
+    import_users(HEADER + MAYA_ROW)
 
-    assert get_counts(import_users(HEADER + MAYA)) == (0, 0, 1)
+    assert get_counts(import_users(HEADER + MAYA_ROW)) == (0, 0, 1)
     assert store.count_rows(AuditEntry) == 1
 
 
@@ -64,7 +64,7 @@ def test_second_import_changes_nothing(store, import_users):
     ],
 )
 def test_invalid_row_blocks_the_whole_file(store, import_users, row, expected_message):
-    response = import_users(HEADER + MAYA + row)
+    response = import_users(HEADER + MAYA_ROW + row)
 
     [error] = response.json["errors"]
     assert error["rowNumber"] == 3
@@ -91,7 +91,7 @@ def test_role_words(store, import_users, word, expected_role):
 
 
 def test_identical_row_is_skipped_with_a_warning(import_users):
-    response = import_users(HEADER + MAYA + MAYA)
+    response = import_users(HEADER + MAYA_ROW + MAYA_ROW)
 
     assert get_counts(response) == (1, 0, 0)
     assert [warning["rowNumber"] for warning in response.json["warnings"]] == [3]
@@ -137,7 +137,7 @@ def test_errors_are_counted_beyond_those_listed(import_users):
 
 def test_query_count_is_independent_of_row_count(store, import_users):
     with record_queries() as baseline_statements:
-        import_users(HEADER + MAYA)
+        import_users(HEADER + MAYA_ROW)
     rows = "".join(f"User {n},user{n}@northfield.example,student\n" for n in range(1400))
 
     with record_queries() as statements:

@@ -3,7 +3,7 @@ import pytest
 from belltower.models.venue import Venue
 from tests.support.assertions import get_error
 
-GREAT_HALL = {
+GREAT_HALL_BODY = {
     "name": "Great Hall",
     "building": "Main Building",
     "floor": "Ground floor",
@@ -14,14 +14,16 @@ GREAT_HALL = {
 
 
 def test_created_venue_is_listed_for_members(admin_client, student_client):
-    response = admin_client.post("/venues", json=GREAT_HALL)
+    response = admin_client.post("/venues", json=GREAT_HALL_BODY)
 
     assert response.status_code == 201
-    assert student_client.get("/venues").json["items"] == [GREAT_HALL | {"id": response.json["id"]}]
+    assert student_client.get("/venues").json["items"] == [
+        GREAT_HALL_BODY | {"id": response.json["id"]}
+    ]
 
 
 def test_staff_without_the_admin_flag_cannot_create_a_venue(staff_client):
-    assert staff_client.post("/venues", json=GREAT_HALL).status_code == 403
+    assert staff_client.post("/venues", json=GREAT_HALL_BODY).status_code == 403
 
 
 @pytest.mark.parametrize(
@@ -29,54 +31,56 @@ def test_staff_without_the_admin_flag_cannot_create_a_venue(staff_client):
     [{"name": "  "}, {"name": "a" * 121}, {"lat": 90.1}, {"lng": -181}, {"lat": True}],
 )
 def test_invalid_value_is_reported_by_field(admin_client, invalid_values):
-    response = admin_client.post("/venues", json=GREAT_HALL | invalid_values)
+    response = admin_client.post("/venues", json=GREAT_HALL_BODY | invalid_values)
 
     assert (response.status_code, list(response.json["fields"])) == (422, list(invalid_values))
 
 
 def test_whole_degrees_are_accepted(admin_client):
-    assert admin_client.post("/venues", json=GREAT_HALL | {"lat": 42}).status_code == 201
+    assert admin_client.post("/venues", json=GREAT_HALL_BODY | {"lat": 42}).status_code == 201
 
 
 def test_duplicate_in_another_letter_case_is_refused(factory, admin_client):
-    factory.create_venue(**GREAT_HALL)
+    factory.create_venue(**GREAT_HALL_BODY)
 
-    response = admin_client.post("/venues", json=GREAT_HALL | {"name": " GREAT hall"})
+    response = admin_client.post("/venues", json=GREAT_HALL_BODY | {"name": " GREAT hall"})
 
     assert get_error(response) == (409, "duplicate_venue")
     assert response.json["details"] == {"isIdentical": False}
 
 
 def test_repeated_request_is_reported_as_identical(admin_client):
-    admin_client.post("/venues", json=GREAT_HALL)
+    admin_client.post("/venues", json=GREAT_HALL_BODY)
 
-    assert admin_client.post("/venues", json=GREAT_HALL).json["details"] == {"isIdentical": True}
+    assert admin_client.post("/venues", json=GREAT_HALL_BODY).json["details"] == {
+        "isIdentical": True
+    }
 
 
 def test_same_name_on_another_floor_is_accepted(factory, admin_client):
-    factory.create_venue(**GREAT_HALL)
+    factory.create_venue(**GREAT_HALL_BODY)
 
-    assert admin_client.post("/venues", json=GREAT_HALL | {"floor": "1"}).status_code == 201
+    assert admin_client.post("/venues", json=GREAT_HALL_BODY | {"floor": "1"}).status_code == 201
 
 
 def test_another_school_may_use_the_same_name(other_factory, admin_client):
-    other_factory.create_venue(**GREAT_HALL)
+    other_factory.create_venue(**GREAT_HALL_BODY)
 
-    assert admin_client.post("/venues", json=GREAT_HALL).status_code == 201
+    assert admin_client.post("/venues", json=GREAT_HALL_BODY).status_code == 201
 
 
 def test_edit_may_keep_the_name(factory, store, admin_client):
-    venue = factory.create_venue(**GREAT_HALL)
+    venue = factory.create_venue(**GREAT_HALL_BODY)
 
-    admin_client.put(f"/venues/{venue.id}", json=GREAT_HALL | {"notes": "Turn left."})
+    admin_client.put(f"/venues/{venue.id}", json=GREAT_HALL_BODY | {"notes": "Turn left."})
 
     assert store.get(Venue, venue.id).notes == "Turn left."
 
 
 def test_edit_cannot_duplicate_another_venue(factory, admin_client):
-    factory.create_venue(**GREAT_HALL)
+    factory.create_venue(**GREAT_HALL_BODY)
 
-    response = admin_client.put(f"/venues/{factory.create_venue().id}", json=GREAT_HALL)
+    response = admin_client.put(f"/venues/{factory.create_venue().id}", json=GREAT_HALL_BODY)
 
     assert get_error(response) == (409, "duplicate_venue")
 

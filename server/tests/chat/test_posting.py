@@ -6,10 +6,10 @@ from tests.support.assertions import get_error
 from tests.support.chat import create_message, get_texts, list_messages
 
 
-def get_refusal(factory, event, user, **options):
-    with pytest.raises(ApiError) as refusal:
+def get_post_error_code(factory, event, user, **options):
+    with pytest.raises(ApiError) as error_info:
         create_message(factory, event, user, **options)
-    return refusal.value.code
+    return error_info.value.code
 
 
 @pytest.mark.parametrize("status", ["registered", "checked_in", "no_show"])
@@ -22,7 +22,7 @@ def test_seat_holder_can_post(factory, event, student_client, status):
 
 
 def test_unregistered_user_cannot_post(factory, event):
-    assert get_refusal(factory, event, factory.create_user()) == "not_registered"
+    assert get_post_error_code(factory, event, factory.create_user()) == "not_registered"
 
 
 def test_waitlisted_user_cannot_post(factory):
@@ -30,13 +30,13 @@ def test_waitlisted_user_cannot_post(factory):
     factory.create_registration(event)
     factory.create_registration(event, user)
 
-    assert get_refusal(factory, event, user) == "waitlisted"
+    assert get_post_error_code(factory, event, user) == "waitlisted"
 
 
 def test_cancelled_event_is_read_only_for_staff_too(factory, store, event, staff_client):
     store.update(event, status=EventStatus.CANCELLED)
 
-    assert get_refusal(factory, event, staff_client.user) == "event_cancelled"
+    assert get_post_error_code(factory, event, staff_client.user) == "event_cancelled"
 
 
 def test_event_outside_the_audience_has_no_channel(factory, student_client):
@@ -48,7 +48,7 @@ def test_event_outside_the_audience_has_no_channel(factory, student_client):
 def test_disabled_chat_refuses_a_message(factory, store, event, staff_client):
     store.update(factory.school, features=[])
 
-    assert get_refusal(factory, event, staff_client.user) == "feature_disabled"
+    assert get_post_error_code(factory, event, staff_client.user) == "feature_disabled"
 
 
 def test_two_users_can_use_one_client_message_id(factory, event, registered_client, staff_client):

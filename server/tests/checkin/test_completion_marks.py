@@ -25,10 +25,10 @@ def test_mark_needs_a_checkin(staff_client, registration):
     ("certificate_type", "expected_count"), [("completion", 0), ("participation", 1)]
 )
 def test_unmarking_revokes_only_a_completion_certificate(
-    staff_client, factory, store, event, create_certificate, certificate_type, expected_count
+    staff_client, factory, store, event, certificate_type, expected_count
 ):
     registration = factory.create_registration(event, status="checked_in", is_marked_complete=True)
-    create_certificate(registration, certificate_type)
+    factory.create_certificate(registration, certificate_type)
 
     set_mark(staff_client, registration, False)
 

@@ -51,12 +51,10 @@ def test_undo_clears_the_completion_mark(staff_client, factory, store, event):
     assert not store.reload(registration).is_marked_complete
 
 
-def test_undo_revokes_only_that_certificate(
-    staff_client, factory, store, event, create_certificate
-):
+def test_undo_revokes_only_that_certificate(staff_client, factory, store, event):
     undone, kept = (factory.create_registration(event, status="checked_in") for _ in range(2))
-    create_certificate(undone, "participation")
-    create_certificate(kept, "participation")
+    factory.create_certificate(undone, "participation")
+    factory.create_certificate(kept, "participation")
 
     sync_scans(staff_client, build_undo(event, undone, 40), build_scan(event, kept, 41))
 

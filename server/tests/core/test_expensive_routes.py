@@ -7,7 +7,6 @@ from PIL import Image
 from sqlalchemy import update
 
 from belltower.documents.images import MAX_IMAGE_BYTES
-from belltower.models.certificate import Certificate
 from belltower.models.rate_limit_counter import RateLimitCounter
 from tests.support.assertions import get_error, record_queries
 
@@ -24,17 +23,10 @@ OTHER_ROUTES = ["POST /venues/import", "POST /users/import", "POST /sign-in-slip
 
 
 @pytest.fixture
-def send_request(factory, store, admin_client):
+def send_request(factory, admin_client):
     event = factory.create_event([factory.build_session(host_name="Ms Okafor")])
     registration = factory.create_registration(event, status="checked_in")
-    certificate = store.add(
-        Certificate(
-            school_id=factory.school.id,
-            registration_id=registration.id,
-            type="participation",
-            verify_code="VERIFYCODE",
-        )
-    )
+    certificate = factory.create_certificate(registration)
 
     def send_request(route, content=b""):
         method, path = route.format(event_id=event.id, certificate_id=certificate.id).split()

@@ -1,8 +1,5 @@
 from datetime import timedelta
 
-import pytest
-import time_machine
-
 from belltower.clock import get_current_time
 from belltower.errors import RateLimitedError
 from belltower.services.rate_limits import RateLimit, enforce_rate_limit
@@ -20,12 +17,6 @@ def count_accepted_attempts(app, subject, attempt_count):
     return attempt_count
 
 
-@pytest.fixture
-def traveller():
-    with time_machine.travel(get_current_time(), tick=False) as traveller:
-        yield traveller
-
-
 def test_attempt_over_the_limit_is_refused(app):
     assert count_accepted_attempts(app, "a", 3) == 2
 
@@ -36,9 +27,10 @@ def test_subjects_are_counted_separately(app):
     assert count_accepted_attempts(app, "b", 3) == 2
 
 
-def test_limit_resets_after_its_window(app, traveller):
+def test_limit_resets_after_its_window(app, time_machine):
+    time_machine.move_to(get_current_time(), tick=False)
     count_accepted_attempts(app, "a", 3)
 
-    traveller.shift(LIMIT.window)
+    time_machine.shift(LIMIT.window)
 
     assert count_accepted_attempts(app, "a", 3) == 2

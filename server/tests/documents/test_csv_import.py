@@ -5,18 +5,18 @@ from belltower.documents.spreadsheets.columns import PEOPLE_COLUMNS, VENUE_COLUM
 from belltower.documents.spreadsheets.coordinates import parse_coordinates
 from belltower.documents.spreadsheets.reader import MAX_FILE_BYTES, read_spreadsheet
 
-CLEAN = "name,floor,lat,lng\nCafé,1,40.7,-74.1\n"
-VARIANTS = {
-    "clean": CLEAN,
-    "bom_and_cr": "\ufeff" + CLEAN.replace("\n", "\r"),
-    "crlf": CLEAN.replace("\n", "\r\n"),
-    "semicolons_and_decimal_commas": CLEAN.replace(",", ";").replace(".", ","),
-    "tabs": CLEAN.replace(",", "\t"),
-    "separator_line": "sep=|\r\n" + CLEAN.replace(",", "|"),
-    "title_and_empty_rows": "Room\nExported Monday, 9am\n,,,\n" + CLEAN + "\n,,,\n",
+CLEAN_CSV = "name,floor,lat,lng\nCafé,1,40.7,-74.1\n"
+CSV_VARIANTS = {
+    "clean": CLEAN_CSV,
+    "bom_and_cr": "\ufeff" + CLEAN_CSV.replace("\n", "\r"),
+    "crlf": CLEAN_CSV.replace("\n", "\r\n"),
+    "semicolons_and_decimal_commas": CLEAN_CSV.replace(",", ";").replace(".", ","),
+    "tabs": CLEAN_CSV.replace(",", "\t"),
+    "separator_line": "sep=|\r\n" + CLEAN_CSV.replace(",", "|"),
+    "title_and_empty_rows": "Room\nExported Monday, 9am\n,,,\n" + CLEAN_CSV + "\n,,,\n",
     "synonyms_in_another_order": "LONGITUDE,Latitude (deg),Room *,Seats,Level\n-74.1,40.7,Café,9,1",
     "spaces_and_quotes": 'name, floor, lat, lng\n "Cafe\u0301", 1.0, "40,7", \u221274.1',
-    "repeated_header": CLEAN + "name,floor,lat,lng\n",
+    "repeated_header": CLEAN_CSV + "name,floor,lat,lng\n",
     "untitled_row_numbers": ",name,floor,lat,lng\n0,Café,1,40.7,-74.1",
 }
 
@@ -25,7 +25,7 @@ def read_csv(text, columns=VENUE_COLUMNS):
     return read_spreadsheet(text.encode(), columns)
 
 
-@pytest.mark.parametrize("text", VARIANTS.values(), ids=VARIANTS)
+@pytest.mark.parametrize("text", CSV_VARIANTS.values(), ids=CSV_VARIANTS)
 def test_variant_gives_the_same_result_as_a_clean_file(text):
     [values] = [row.values for row in read_csv(text)]
 
@@ -53,7 +53,7 @@ def test_name_beside_surname_is_refused():
 @pytest.mark.parametrize("encoding", ["windows-1252", "utf-16", "utf-16-le"])
 def test_other_encoding_is_refused_with_the_remedy(encoding):
     with pytest.raises(SpreadsheetError, match="Save it as CSV UTF-8"):
-        read_spreadsheet(CLEAN.encode(encoding), VENUE_COLUMNS)
+        read_spreadsheet(CLEAN_CSV.encode(encoding), VENUE_COLUMNS)
 
 
 @pytest.mark.parametrize(

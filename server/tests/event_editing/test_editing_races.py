@@ -34,7 +34,7 @@ def test_concurrent_series_requests_create_each_date_once(factory, store):
     assert store.count_rows(Event) == 2
 
 
-def test_no_registration_outlives_a_concurrent_cancellation(factory, store, staff_client):
+def test_concurrent_cancellation_leaves_no_active_registration(factory, store, staff_client):
     event = factory.create_event()
     registrations = [
         build_post(factory.create_client(), "/registrations", {"eventId": event.id})

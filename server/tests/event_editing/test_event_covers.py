@@ -50,7 +50,9 @@ def test_removed_cover_is_deleted(factory, store, patch_event, upload_cover):
     assert store.count_rows(StoredImage) == 0
 
 
-def test_cover_outlives_a_deleted_copy(factory, store, staff_client, patch_event, upload_cover):
+def test_shared_cover_is_kept_when_a_copy_is_deleted(
+    factory, store, staff_client, patch_event, upload_cover
+):
     event = factory.create_event()
     patch_event(event, coverImageId=upload_cover())
     copy = staff_client.post(f"/events/{event.id}/duplicate", json={}).json
@@ -60,7 +62,7 @@ def test_cover_outlives_a_deleted_copy(factory, store, staff_client, patch_event
     assert (response.status_code, store.count_rows(StoredImage)) == (204, 1)
 
 
-def test_deleted_draft_takes_its_cover_along(store, staff_client, upload_cover):
+def test_deleting_a_draft_deletes_its_cover(store, staff_client, upload_cover):
     draft = staff_client.post("/events", json={"title": "Fair", "coverImageId": upload_cover()})
 
     staff_client.delete(f"/events/{draft.json['id']}")

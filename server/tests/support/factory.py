@@ -5,8 +5,9 @@ from itertools import count
 from belltower.clock import get_current_time
 from belltower.database import begin_transaction
 from belltower.models.category import Category
+from belltower.models.certificate import Certificate
 from belltower.models.channel import Channel
-from belltower.models.enums import Role
+from belltower.models.enums import CertificateType, Role
 from belltower.models.event import Event, EventStatus
 from belltower.models.event_session import EventSession
 from belltower.models.registration import RegistrationStatus
@@ -17,6 +18,7 @@ from belltower.services.lookup import get_by_id
 from belltower.services.registrations import add_registration
 from belltower.services.seats import lock_event
 from belltower.services.session_choices import load_sessions
+from belltower.services.verify_codes import generate_verify_code
 from dev.schools import create_sample_school
 
 
@@ -96,6 +98,17 @@ class Factory:
             **defaults | values,
         )
         return self.store.add(event)
+
+    def create_certificate(self, registration, certificate_type="participation", **values):
+        defaults = {
+            "type": CertificateType(certificate_type),
+            "verify_code": generate_verify_code(),
+        }
+        return self.store.add(
+            Certificate(
+                school_id=self.school.id, registration_id=registration.id, **defaults | values
+            )
+        )
 
     def create_registration(self, event, user=None, sessions=None, status=None, **values):
         """Take a seat, or join the waitlist when full. `status` may be checked_in or no_show."""

@@ -1,6 +1,5 @@
 from types import SimpleNamespace
 
-from belltower.models.certificate import Certificate
 from belltower.services.sign_in_codes import issue_sign_in_codes
 from tests.support.chat import create_message
 from tests.support.scans import build_scan, get_event_time, sync_scans
@@ -26,14 +25,7 @@ def create_user_history(factory, staff_client, time_machine):
     )
     time_machine.move_to(get_event_time(event, 1))
     sync_scans(staff_client, build_scan(event, registration))
-    factory.store.add(
-        Certificate(
-            school_id=factory.school.id,
-            registration_id=registration.id,
-            type="participation",
-            verify_code="VERIFYCODE",
-        )
-    )
+    factory.create_certificate(registration, verify_code="VERIFYCODE")
     with factory.begin_transaction():
         issue_sign_in_codes([client.user])
     return SimpleNamespace(client=client, user=client.user, event=event, registration=registration)

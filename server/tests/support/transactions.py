@@ -25,9 +25,9 @@ def overlap_transactions(factory, first_operation, second_operation, final_opera
         with factory.begin_transaction():
             second_operation()
 
-    with ThreadPoolExecutor(1) as pool, factory.begin_transaction():
+    with ThreadPoolExecutor(1) as executor, factory.begin_transaction():
         first_operation()
-        future = pool.submit(run_second_transaction)
+        future = executor.submit(run_second_transaction)
         wait_until(count_lock_waits, timeout_seconds=LOCK_WAIT_TIMEOUT_SECONDS)
         final_operation()
     future.result()
