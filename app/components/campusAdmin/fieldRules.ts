@@ -1,3 +1,5 @@
+import { countCodePoints } from '@/lib/codePoints';
+
 interface TextRules {
   validate: (text: string) => string | true;
 }
@@ -6,7 +8,7 @@ interface TextRules {
 export function createTextRules(maxLength: number, requiredMessage?: string): TextRules {
   return {
     validate(text) {
-      const characterCount = Array.from(text.trim()).length;
+      const characterCount = countCodePoints(text.trim());
       if (characterCount === 0) return requiredMessage ?? true;
       return characterCount <= maxLength || `Use ${maxLength} characters or fewer.`;
     },

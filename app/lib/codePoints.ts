@@ -1,0 +1,4 @@
+/** The server's measure of length, in which most emoji count once. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
