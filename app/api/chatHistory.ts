@@ -15,10 +15,6 @@ export interface ChatHistory {
   olderPageCursor: string | null;
 }
 
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}
-
 /** The result does not depend on the order of `changes`, or on their repetition. */
 function mergeMessages(messages: ChatMessage[], changes: ChatMessage[]): ChatMessage[] {
   const messagesById = new Map<string, ChatMessage>();

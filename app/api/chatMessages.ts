@@ -12,7 +12,6 @@ import {
   type ChatHistory,
   type ChatMessage,
 } from './chatHistory';
-
 import { api } from './client';
 import { hasFeature, useCurrentUser } from './currentUser';
 import { queryClient } from './queryClient';
@@ -93,6 +92,12 @@ export function storeMessage(message: ChatMessage): void {
     { queryKey: [...queryKeys.messages, message.channelId] },
     (history) => history && applyChanges(history, [message]),
   );
+  // A history that failed to load has no data to merge into, and the outbox drops its copy.
+  void queryClient.refetchQueries({
+    queryKey: [...queryKeys.messages, message.channelId],
+    type: 'active',
+    predicate: ({ state }) => state.status === 'error' && state.fetchStatus === 'idle',
+  });
   if (message.isAnnouncement) {
     void queryClient.invalidateQueries({
       queryKey: [...queryKeys.events, 'detail', message.channelId],

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { buildMessage } from '@test/factories/chat';
+import { buildEvent } from '@test/factories/events';
 import { buildSchool, buildStaffUser } from '@test/factories/users';
 import { fakeApi } from '@test/support/environment';
 
@@ -11,8 +13,8 @@ test('separates the days in the school’s zone', async () => {
 
   await renderChannel({ messages });
 
-  expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
-  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Yesterday · New York time' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Today · New York time' })).toBeOnTheScreen();
 });
 
 test('marks the loaded history as read', async () => {
@@ -87,4 +89,23 @@ test('a failed hide keeps the message and says so', async () => {
 
   expect(screen.getByText(/can’t reach Belltower/)).toBeOnTheScreen();
   expect(screen.getByText('Text 1')).toBeOnTheScreen();
+});
+
+describe('with the keyboard open', () => {
+  beforeEach(() => jest.mocked(useKeyboardState).mockReturnValue(true));
+  afterEach(() => jest.mocked(useKeyboardState).mockReturnValue(false));
+
+  test('the pinned strip is hidden', async () => {
+    const announcements = [buildMessage(1, { isAnnouncement: true })];
+
+    await renderChannel({ channel: { announcements } });
+
+    expect(screen.queryByRole('button', { name: /^Pinned announcement/ })).toBeNull();
+  });
+
+  test('a long title is replaced with a short one', async () => {
+    await renderChannel({ channel: { event: buildEvent({ title: 'Robotics '.repeat(13) }) } });
+
+    expect(screen.getByRole('heading', { name: 'Chat' })).toBeOnTheScreen();
+  });
 });

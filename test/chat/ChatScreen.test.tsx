@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
 import { ChatScreen } from '@/screens/chat/ChatScreen';
-import { buildMessage, CHANNEL_ID } from '@test/factories/chat';
-import { buildEvent } from '@test/factories/events';
+import { buildMessage, buildMessageReport, CHANNEL_ID } from '@test/factories/chat';
+import { buildEvent, NOW } from '@test/factories/events';
 import { buildPage } from '@test/factories/pages';
+import { buildStaffUser } from '@test/factories/users';
 import { fakeApi } from '@test/support/environment';
 import { renderApp } from '@test/support/renderApp';
 import { renderScreen } from '@test/support/renderScreen';
@@ -36,4 +38,28 @@ test('an unread frame adds to the tab’s badge', async () => {
   );
 
   expect(await screen.findByRole('tab', { name: 'Chat, 3 unread' })).toBeOnTheScreen();
+});
+
+test('staff see how many reports are open', async () => {
+  fakeApi.respond('get', '/channels', buildPage([]));
+  fakeApi.respond('get', '/message-reports', buildPage([buildMessageReport()]));
+
+  await renderScreen(<ChatScreen />, { user: buildStaffUser() });
+
+  expect(
+    await screen.findByRole('button', { name: 'Reported messages, 1 open' }),
+  ).toBeOnTheScreen();
+});
+
+test('the time of a last message becomes “Yesterday” after midnight', async () => {
+  jest.useFakeTimers({ now: NOW });
+  const channel = { id: CHANNEL_ID, event: buildEvent(), lastMessage: buildMessage(1) };
+  fakeApi.respond('get', '/channels', buildPage([{ ...channel, unreadCount: 0 }]));
+  await renderScreen(<ChatScreen />);
+  await screen.findByText('Liam C.: Text 1');
+
+  jest.setSystemTime(addDays(NOW, 1));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });

@@ -1,25 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { MessageReport } from '@/api/chatModeration';
 import { MessageReportsScreen } from '@/screens/chat/MessageReportsScreen';
-import { buildMessage } from '@test/factories/chat';
-import { NOW } from '@test/factories/events';
+import { buildMessage, buildMessageReport } from '@test/factories/chat';
 import { buildPage } from '@test/factories/pages';
 import { buildStaffUser } from '@test/factories/users';
 import { fakeApi } from '@test/support/environment';
 import { renderScreen } from '@test/support/renderScreen';
 
 async function renderReport(message = buildMessage(1)) {
-  const report: MessageReport = {
-    id: 'report-1',
-    reason: 'bullying',
-    createdAt: NOW.toISOString(),
-    reporterName: 'Maya Okafor',
-    eventTitle: 'Robotics Final',
-    message,
-    isAuthorMuted: false,
-  };
-  fakeApi.respond('get', '/message-reports', buildPage([report]));
+  fakeApi.respond('get', '/message-reports', buildPage([buildMessageReport(message)]));
   await renderScreen(<MessageReportsScreen />, { user: buildStaffUser() });
   await screen.findByText('Bullying or harassment');
 }

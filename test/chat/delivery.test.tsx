@@ -63,7 +63,7 @@ test('a message is repeated when the database was unavailable', async () => {
 
 test('a message written offline is sent after a restart', async () => {
   await renderChannel();
-  setOnline(false);
+  act(() => setOnline(false));
   await sendMessage('Hello');
   await terminateApp();
   setOnline(true);
@@ -97,6 +97,18 @@ test('after a reconnection it fetches what it missed', async () => {
   expect(getSocket().sentFrames).toEqual([{ type: 'join', channelId: CHANNEL_ID }]);
   expect(fakeApi.getRequests('get', HISTORY_PATH).at(-1)?.query).toEqual({ afterSequence: '1' });
   expect(screen.getAllByText(/^Text \d/)).toHaveLength(2);
+});
+
+test('an acknowledged message stays in view after the history failed to load', async () => {
+  const { emitFrames, getPostedFrames } = await renderChannel({ hasHistoryError: true });
+  await sendMessage('Hello');
+  const acknowledgement = buildAcknowledgement(getPostedFrames()[0]?.clientMessageId, 'Hello');
+  fakeApi.respond('get', HISTORY_PATH, buildMessagePage([acknowledgement]));
+
+  await emitFrames(acknowledgement);
+  await advanceTime();
+
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
 });
 
 test('a hidden message disappears', async () => {

@@ -16,6 +16,7 @@ interface ChannelOptions {
   /** Newest first, as the server lists them. */
   messages?: ChatMessage[];
   nextCursor?: string;
+  hasHistoryError?: boolean;
 }
 
 export const advanceTime = (durationMs = 50) =>
@@ -27,6 +28,7 @@ export async function renderChannel({
   channel,
   messages = [],
   nextCursor,
+  hasHistoryError,
 }: ChannelOptions = {}) {
   jest.useFakeTimers({ now: NOW });
   const page = buildMessagePage(messages, nextCursor);
@@ -35,6 +37,7 @@ export async function renderChannel({
   fakeApi.respond('get', '/channels/{channel_id}/messages', ({ query }) =>
     query.cursor ? new Promise(() => {}) : page,
   );
+  if (hasHistoryError) fakeApi.fail('get', '/channels/{channel_id}/messages');
   fakeApi.respond('put', '/channels/{channel_id}/read-mark', {
     channelId: CHANNEL_ID,
     unreadCount: 0,

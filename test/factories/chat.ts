@@ -1,5 +1,6 @@
 import type { ChannelDetail } from '@/api/channels';
 import type { ChatMessage } from '@/api/chatHistory';
+import type { MessageReport } from '@/api/chatModeration';
 
 import { buildEvent, NOW } from './events';
 
@@ -36,5 +37,17 @@ export function buildChannel(overrides: Partial<ChannelDetail> = {}): ChannelDet
     announcements: [],
     mutedUsers: [],
     ...overrides,
+  };
+}
+
+export function buildMessageReport(message: ChatMessage = buildMessage(1)): MessageReport {
+  return {
+    id: 'report-1',
+    reason: 'bullying',
+    createdAt: NOW.toISOString(),
+    reporterName: 'Maya Okafor',
+    eventTitle: 'Robotics Final',
+    message,
+    isAuthorMuted: false,
   };
 }

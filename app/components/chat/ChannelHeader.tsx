@@ -7,31 +7,44 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { EventThumbnail } from '@/components/event/EventThumbnail';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { formatDayAndTime } from '@/lib/schoolTime';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 import { useIsLargeText } from '@/theme/fontScale';
 
 import { MutedUsersButton } from './MutedUsersButton';
 
+/** About two lines. */
+const MAX_SHORT_TITLE_LENGTH = 50;
+
 interface ChannelHeaderProps {
   channel: ChannelDetail | undefined;
+  isKeyboardVisible: boolean;
   onBack: () => void;
   onOpenEvent: () => void;
 }
 
-function formatSubtitle({ event }: ChannelDetail, timeZone: string): string {
+function formatSubtitle({ event }: ChannelDetail, timeZone: string, nowMs: number): string {
   if (event.status === 'cancelled') return 'Cancelled';
   if (event.status === 'draft' || event.startAt === null) return 'Draft';
-  return `${formatDayAndTime(event.startAt, timeZone)} · ${event.takenSeatCount} registered`;
+  return `${formatDayAndTime(event.startAt, timeZone, nowMs)} · ${event.takenSeatCount} registered`;
 }
 
-export function ChannelHeader({ channel, onBack, onOpenEvent }: ChannelHeaderProps): ReactElement {
+export function ChannelHeader({
+  channel,
+  isKeyboardVisible,
+  onBack,
+  onOpenEvent,
+}: ChannelHeaderProps): ReactElement {
   const timeZone = useTimeZone();
+  const nowMs = useCurrentTime();
   const isLargeText = useIsLargeText();
   if (!channel) return <StackHeader title="Chat" onBack={onBack} />;
+  // The header does not scroll, so a tall title would leave no room for the messages.
+  const isCompact =
+    isLargeText || (isKeyboardVisible && channel.event.title.length > MAX_SHORT_TITLE_LENGTH);
   return (
     <StackHeader
-      // The header does not scroll, and an enlarged title would leave no room for the messages.
-      title={isLargeText ? 'Chat' : channel.event.title}
-      subtitle={isLargeText ? undefined : formatSubtitle(channel, timeZone)}
+      title={isCompact ? 'Chat' : channel.event.title}
+      subtitle={isCompact ? undefined : formatSubtitle(channel, timeZone, nowMs)}
       onBack={onBack}
       leading={<EventThumbnail event={channel.event} size="small" />}
       actions={

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ChannelSummary } from '@/api/channels';
+import type { ChatMessage } from '@/api/chatHistory';
 import { useCurrentUser } from '@/api/currentUser';
 import { EventThumbnail } from '@/components/event/EventThumbnail';
 import { Badge } from '@/components/feedback/Badge';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/text/Text';
-import type { ChatMessage } from '@/api/chatHistory';
 import { formatInZone, formatTime, getRelativeDayName } from '@/lib/schoolTime';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 import { useIsLargeText } from '@/theme/fontScale';
 
 import { formatMessagePreview } from './chatLabels';
@@ -20,8 +21,8 @@ function formatLastMessage(message: ChatMessage | null, userId: string): string 
   return `${prefix}: ${formatMessagePreview(message.text)}`;
 }
 
-function formatSentAt(sentAt: string, timeZone: string): string {
-  const dayName = getRelativeDayName(sentAt, timeZone);
+function formatSentAt(sentAt: string, timeZone: string, nowMs: number): string {
+  const dayName = getRelativeDayName(sentAt, timeZone, nowMs);
   if (dayName === 'Today') return formatTime(sentAt, timeZone);
   return dayName ?? formatInZone(sentAt, timeZone, 'd MMM');
 }
@@ -34,10 +35,11 @@ interface ChannelRowProps {
 export function ChannelRow({ channel, onPress }: ChannelRowProps): ReactElement {
   const { id: userId, school } = useCurrentUser();
   const isLargeText = useIsLargeText();
+  const nowMs = useCurrentTime();
   const { event, lastMessage, unreadCount } = channel;
   const isUnread = unreadCount > 0;
   const preview = formatLastMessage(lastMessage, userId);
-  const time = lastMessage && formatSentAt(lastMessage.sentAt, school.timezone);
+  const time = lastMessage && formatSentAt(lastMessage.sentAt, school.timezone, nowMs);
   const labelParts = [event.title, isUnread && `${unreadCount} unread`, preview, time];
   return (
     <Card

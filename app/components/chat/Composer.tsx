@@ -3,6 +3,7 @@ import { PaperPlaneRightIcon } from 'phosphor-react-native/src/icons/PaperPlaneR
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAX_MESSAGE_CODE_POINTS } from '@/api/chatHistory';
 import { hasFeature, isStaff, useCurrentUser } from '@/api/currentUser';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Chip } from '@/components/inputs/Chip';
@@ -10,14 +11,20 @@ import { TextInput } from '@/components/inputs/TextInput';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Text } from '@/components/text/Text';
 import { useDeviceServices } from '@/device';
-import { countCodePoints, MAX_MESSAGE_CODE_POINTS } from '@/api/chatHistory';
+import { countCodePoints } from '@/lib/codePoints';
 import { setChatDraft, useChatDraftStore } from '@/stores/chatDrafts';
 import { enqueueMessage } from '@/stores/chatOutbox';
 import { useIsLargeText } from '@/theme/fontScale';
+import { useTextStyle } from '@/theme/useTextStyle';
 
 const COUNTER_THRESHOLD_CODE_POINTS = 1800;
+const INPUT_PADDING_POINTS = 10;
 /** A longer text scrolls inside the field. */
-const INPUT_STYLE = { maxHeight: 132, paddingTop: 10, paddingBottom: 10 };
+const INPUT_STYLE = {
+  maxHeight: 132,
+  paddingTop: INPUT_PADDING_POINTS,
+  paddingBottom: INPUT_PADDING_POINTS,
+};
 
 function getPlaceholder(isStaffUser: boolean, isAnnouncement: boolean): string {
   if (isAnnouncement) return 'Write an announcement';
@@ -28,6 +35,7 @@ export function Composer({ channelId }: { channelId: string }): ReactElement {
   const user = useCurrentUser();
   const { createUuid } = useDeviceServices();
   const isLargeText = useIsLargeText();
+  const { lineHeight = 0 } = useTextStyle('input', 'default');
   const draft = useChatDraftStore((drafts) => drafts[channelId] ?? '');
   const [isAnnouncementSelected, setIsAnnouncementSelected] = useState(false);
   const hasChat = hasFeature(user, 'chat');
@@ -71,8 +79,10 @@ export function Composer({ channelId }: { channelId: string }): ReactElement {
               placeholder={isLargeText ? 'Message' : getPlaceholder(isStaff(user), isAnnouncement)}
               value={draft}
               onChangeText={(value) => setChatDraft(channelId, value)}
-              numberOfLines={draft === '' ? 1 : undefined}
-              style={INPUT_STYLE}
+              style={[
+                INPUT_STYLE,
+                draft === '' && { maxHeight: lineHeight + 2 * INPUT_PADDING_POINTS },
+              ]}
             />
           </View>
           <IconButton

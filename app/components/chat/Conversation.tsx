@@ -4,12 +4,12 @@ import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
+import { listDisplayedMessages, type ChatHistory, type ChatMessage } from '@/api/chatHistory';
 import { hasFeature, useCurrentUser } from '@/api/currentUser';
 import { useIsOnline } from '@/api/online';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryState } from '@/components/feedback/QueryState';
-import { listDisplayedMessages, type ChatHistory, type ChatMessage } from '@/api/chatHistory';
 import { useOutboxStore } from '@/stores/chatOutbox';
 
 import { ConversationSkeleton } from './ConversationSkeleton';
@@ -50,7 +50,11 @@ export function Conversation({
 
   if (messages.length + outboxEntries.length === 0 && !history?.olderPageCursor) {
     return (
-      <QueryState query={historyQuery} skeleton={<ConversationSkeleton />}>
+      <QueryState
+        query={historyQuery}
+        skeleton={<ConversationSkeleton />}
+        errorTitle="Couldn’t load the messages"
+      >
         {() => (
           <ScrollView contentContainerClassName="grow">
             <EmptyState {...(hasChat ? EMPTY_CHAT : EMPTY_ANNOUNCEMENTS)} />

@@ -11,9 +11,9 @@ import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
 import { useState, type ReactElement } from 'react';
 
 import type { ChannelDetail } from '@/api/channels';
+import type { ChatMessage } from '@/api/chatHistory';
 import { isStaff, useCurrentUser } from '@/api/currentUser';
 import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
-import type { ChatMessage } from '@/api/chatHistory';
 
 import { formatMessagePreview, REPORT_REASON_LABELS } from './chatLabels';
 import { useModerationActions } from './useModerationActions';

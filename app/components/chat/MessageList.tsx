@@ -3,12 +3,13 @@ import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 
+import type { ChatMessage } from '@/api/chatHistory';
 import { useOlderMessagesMutation } from '@/api/chatMessages';
 import { useTimeZone } from '@/api/useTimeZone';
 import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
-import type { ChatMessage } from '@/api/chatHistory';
-import { formatDay, getDateKey } from '@/lib/schoolTime';
+import { ListCell } from '@/components/layout/ListCell';
+import { formatDay, getDateKey, getZoneLabel } from '@/lib/schoolTime';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import type { OutboxEntry } from '@/stores/chatOutbox';
 import { PAGE_MARGIN } from '@/theme/sizing';
@@ -36,6 +37,12 @@ interface MessageListProps {
 
 function getItemKey(item: ListItem): string {
   return 'id' in item ? (item.clientMessageId ?? item.id) : item.clientMessageId;
+}
+
+function formatDayLabel(sentAt: string, timeZone: string, nowMs: number): string {
+  return [formatDay(sentAt, timeZone, nowMs), getZoneLabel(sentAt, timeZone)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
@@ -70,7 +77,7 @@ export function MessageList({
     const previous = messages[index - 1];
     const isSameDay =
       previous && getDateKey(previous.sentAt, timeZone) === getDateKey(item.sentAt, timeZone);
-    const dayLabel = isSameDay ? null : formatDay(item.sentAt, timeZone, nowMs);
+    const dayLabel = isSameDay ? null : formatDayLabel(item.sentAt, timeZone, nowMs);
     return <MessageRow message={item} dayLabel={dayLabel} onOpenActions={onOpenActions} />;
   }
 
@@ -81,6 +88,7 @@ export function MessageList({
         ref={listRef}
         data={[...messages, ...outboxEntries]}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         keyExtractor={getItemKey}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={CONTENT_STYLE}

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { ChatMessage } from '@/api/chatHistory';
 import { isStaff, useCurrentUser } from '@/api/currentUser';
 import { Touchable } from '@/components/buttons/Touchable';
 import { StatusPill } from '@/components/feedback/StatusPill';
 import { Avatar } from '@/components/layout/Avatar';
 import { Text } from '@/components/text/Text';
-import type { ChatMessage } from '@/api/chatHistory';
 import { formatTime } from '@/lib/schoolTime';
 import { useIsLargeText } from '@/theme/fontScale';
 

@@ -3,13 +3,14 @@ import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { ChatMessage } from '@/api/chatHistory';
 import { useTimeZone } from '@/api/useTimeZone';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/icons/Icon';
 import { Sheet } from '@/components/layout/Sheet';
 import { Text } from '@/components/text/Text';
-import type { ChatMessage } from '@/api/chatHistory';
 import { formatDayAndTime } from '@/lib/schoolTime';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 import { useIsLargeText } from '@/theme/fontScale';
 
 /** Shows the start of the first announcement, and opens all of them in full. */
@@ -19,6 +20,7 @@ export function PinnedAnnouncements({
   announcements: ChatMessage[];
 }): ReactElement | null {
   const timeZone = useTimeZone();
+  const nowMs = useCurrentTime();
   const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [latest] = announcements;
@@ -51,7 +53,7 @@ export function PinnedAnnouncements({
           <View key={id} accessible className="gap-1 rounded-card bg-primary-container p-3">
             <Text>{text}</Text>
             <Text variant="caption" tone="secondary">
-              {authorName} · {formatDayAndTime(sentAt, timeZone)}
+              {authorName} · {formatDayAndTime(sentAt, timeZone, nowMs)}
             </Text>
           </View>
         ))}

@@ -11,6 +11,7 @@ import { StatusPill } from '@/components/feedback/StatusPill';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/text/Text';
 import { formatDayAndTime } from '@/lib/schoolTime';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 
 import { REPORT_REASON_LABELS } from './chatLabels';
 import { useModerationActions } from './useModerationActions';
@@ -18,6 +19,7 @@ import { useModerationActions } from './useModerationActions';
 export function ReportCard({ report }: { report: MessageReport }): ReactElement {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
+  const nowMs = useCurrentTime();
   const { hideMessage, dismissReport, muteUser, isPending } = useModerationActions();
   const { message, reason, isAuthorMuted } = report;
   const { channelId, authorId, authorName } = message;
@@ -41,7 +43,8 @@ export function ReportCard({ report }: { report: MessageReport }): ReactElement 
       </View>
       <Text variant="supporting" tone="secondary">
         {report.eventTitle}
-        {'\n'}Reported by {report.reporterName} · {formatDayAndTime(report.createdAt, timeZone)}
+        {'\n'}Reported by {report.reporterName} ·{' '}
+        {formatDayAndTime(report.createdAt, timeZone, nowMs)}
       </Text>
       <ButtonRow>
         {isVisible && (

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
+import type { ChatMessage } from '@/api/chatHistory';
 import * as moderation from '@/api/chatModeration';
 import { getErrorMessage } from '@/api/errorMessages';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { useToast } from '@/components/feedback/useToast';
-import type { ChatMessage } from '@/api/chatHistory';
 
 import { READ_ONLY_MESSAGES } from './chatLabels';
 

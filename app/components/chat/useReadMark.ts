@@ -1,12 +1,12 @@
-import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { markChannelRead } from '@/api/channels';
-import { hasFeature, useCurrentUser } from '@/api/currentUser';
 import type { ChatHistory } from '@/api/chatHistory';
+import { hasFeature, useCurrentUser } from '@/api/currentUser';
 
-export const READ_MARK_INTERVAL_MS = 3_000;
+const READ_MARK_INTERVAL_MS = 3_000;
 
 /** Marks the history as read on arrival, on leaving, and at an interval rather than per message. */
 export function useReadMark(channelId: string, history: ChatHistory | undefined): void {

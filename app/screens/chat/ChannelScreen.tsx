@@ -1,10 +1,11 @@
 import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChannelQuery } from '@/api/channels';
+import { listPinnedAnnouncements, type ChatMessage } from '@/api/chatHistory';
 import { useHistoryQuery } from '@/api/chatMessages';
 import { subscribeToChannel } from '@/api/socket/channelSubscription';
 import { ChannelHeader } from '@/components/chat/ChannelHeader';
@@ -19,7 +20,6 @@ import { useReadMark } from '@/components/chat/useReadMark';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { useRefetchOnFocus } from '@/components/navigation/useRefetchOnFocus';
-import { listPinnedAnnouncements, type ChatMessage } from '@/api/chatHistory';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
@@ -27,6 +27,7 @@ export function ChannelScreen({ route }: StaticScreenProps<{ channelId: string }
   const { channelId } = route.params;
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const channelQuery = useChannelQuery(channelId);
   const historyQuery = useHistoryQuery(channelId);
   // The message stays selected while its sheet closes and its action runs.
@@ -50,15 +51,22 @@ export function ChannelScreen({ route }: StaticScreenProps<{ channelId: string }
         <ReconnectingBanner />
         <ChannelHeader
           channel={channelQuery.data}
+          isKeyboardVisible={isKeyboardVisible}
           onBack={navigation.goBack}
           onOpenEvent={openEvent}
         />
-        <QueryState query={channelQuery} skeleton={<ConversationSkeleton />}>
+        <QueryState
+          query={channelQuery}
+          skeleton={<ConversationSkeleton />}
+          errorTitle="Couldn’t load this chat"
+        >
           {(channel) => (
             <>
-              <PinnedAnnouncements
-                announcements={listPinnedAnnouncements(channel.announcements, historyQuery.data)}
-              />
+              {!isKeyboardVisible && (
+                <PinnedAnnouncements
+                  announcements={listPinnedAnnouncements(channel.announcements, historyQuery.data)}
+                />
+              )}
               <View className="flex-1">
                 <Conversation
                   channelId={channelId}

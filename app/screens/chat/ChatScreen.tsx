@@ -1,15 +1,15 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
-import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import type { ReactElement } from 'react';
 
 import { useChannelsQuery } from '@/api/channels';
 import { isStaff, useCurrentUser } from '@/api/currentUser';
-import { IconButton } from '@/components/buttons/IconButton';
 import { ChannelRow } from '@/components/chat/ChannelRow';
 import { ReconnectingBanner } from '@/components/chat/ReconnectingBanner';
+import { ReportsButton } from '@/components/chat/ReportsButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryState } from '@/components/feedback/QueryState';
+import { RefreshFailureNotice } from '@/components/feedback/RefreshFailureNotice';
 import { DataList } from '@/components/layout/DataList';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
@@ -26,18 +26,9 @@ export function ChatScreen(): ReactElement {
       <PageHeader
         overline={user.school.name}
         title="Chat"
-        action={
-          isStaff(user) && (
-            <IconButton
-              icon={FlagIcon}
-              label="Reported messages"
-              variant="outlined"
-              onPress={() => navigation.navigate('MessageReports')}
-            />
-          )
-        }
+        action={isStaff(user) && <ReportsButton />}
       />
-      <QueryState query={query}>
+      <QueryState query={query} errorTitle="Couldn’t load your chats">
         {(channels) => (
           <DataList
             data={channels}
@@ -50,6 +41,7 @@ export function ChatScreen(): ReactElement {
             )}
             onRefresh={query.refetch}
             pagination={query}
+            ListHeaderComponent={<RefreshFailureNotice query={query} className="mb-3" />}
             ListEmptyComponent={
               <EmptyState
                 icon={ChatsCircleIcon}

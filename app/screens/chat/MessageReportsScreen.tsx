@@ -6,6 +6,7 @@ import { useMessageReportsQuery } from '@/api/chatModeration';
 import { ReportCard } from '@/components/chat/ReportCard';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryState } from '@/components/feedback/QueryState';
+import { RefreshFailureNotice } from '@/components/feedback/RefreshFailureNotice';
 import { DataList } from '@/components/layout/DataList';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -18,7 +19,7 @@ export function MessageReportsScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Reported messages" onBack={navigation.goBack} />
-      <QueryState query={query}>
+      <QueryState query={query} errorTitle="Couldn’t load the reports">
         {(reports) => (
           <DataList
             data={reports}
@@ -26,6 +27,7 @@ export function MessageReportsScreen(): ReactElement {
             renderItem={({ item }) => <ReportCard report={item} />}
             onRefresh={query.refetch}
             pagination={query}
+            ListHeaderComponent={<RefreshFailureNotice query={query} className="mb-3" />}
             ListEmptyComponent={
               <EmptyState
                 icon={ShieldCheckIcon}
