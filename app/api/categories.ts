@@ -5,7 +5,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { ignoreMissingResource, ignoreRepeatedCreation, refreshWithEvents } from './campusWrites';
+import {
+  ignoreMissingResource,
+  ignoreRepeatedCreation,
+  refreshWithEvents,
+  storeSavedRow,
+} from './campusWrites';
 import { api } from './client';
 import { queryKeys } from './queryKeys';
 import { OFFLINE_QUERY } from './queryPersistence';
@@ -26,7 +31,7 @@ export function useCategoriesQuery(): UseQueryResult<Category[]> {
 /** Creates a category when `categoryId` is undefined. */
 export function useSaveCategoryMutation(
   categoryId?: string,
-): UseMutationResult<unknown, Error, CategoryInput> {
+): UseMutationResult<Category | undefined, Error, CategoryInput> {
   return useMutation({
     mutationFn: (body) =>
       categoryId
@@ -35,7 +40,7 @@ export function useSaveCategoryMutation(
             body,
           })
         : api.post('/categories', { body }).catch(ignoreRepeatedCreation),
-    onSuccess: () => refreshWithEvents(queryKeys.categories),
+    onSuccess: (savedRow) => storeSavedRow(queryKeys.categories, savedRow),
   });
 }
 

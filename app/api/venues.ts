@@ -5,7 +5,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { ignoreMissingResource, ignoreRepeatedCreation, refreshWithEvents } from './campusWrites';
+import {
+  ignoreMissingResource,
+  ignoreRepeatedCreation,
+  refreshWithEvents,
+  storeSavedRow,
+} from './campusWrites';
 import { api } from './client';
 import { fetchAllPages } from './pagination';
 import { queryKeys } from './queryKeys';
@@ -41,13 +46,13 @@ export function useVenueScheduleQuery(): UseQueryResult<VenueScheduleEntry[]> {
 /** Creates a venue when `venueId` is undefined. */
 export function useSaveVenueMutation(
   venueId?: string,
-): UseMutationResult<unknown, Error, VenueInput> {
+): UseMutationResult<Venue | undefined, Error, VenueInput> {
   return useMutation({
     mutationFn: (body) =>
       venueId
         ? api.put('/venues/{venue_id}', { params: { path: { venue_id: venueId } }, body })
         : api.post('/venues', { body }).catch(ignoreRepeatedCreation),
-    onSuccess: () => refreshWithEvents(queryKeys.venues),
+    onSuccess: (savedRow) => storeSavedRow(queryKeys.venues, savedRow),
   });
 }
 

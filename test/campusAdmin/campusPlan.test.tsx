@@ -2,11 +2,12 @@ import { buildPage } from '@test/factories/pages';
 import { buildSchool, buildStaffUser } from '@test/factories/users';
 import { buildPickedFile } from '@test/fakes/device/fakeFiles';
 import { fakeApi } from '@test/support/environment';
+import { fillFields, pressButton } from '@test/support/userActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AdminCampusPlanScreen } from '@/screens/campusAdmin/AdminCampusPlanScreen';
 
-import { fillFields, pressButton, renderAsAdmin } from './support';
+import { renderAsAdmin } from './support';
 
 const BOUNDS = { north: 42.71, south: 42.69, east: -72.44, west: -72.46 };
 

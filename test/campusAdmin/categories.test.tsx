@@ -1,12 +1,13 @@
 import { buildCategory } from '@test/factories/events';
 import { buildPage } from '@test/factories/pages';
 import { fakeApi } from '@test/support/environment';
+import { fillFields, pressButton } from '@test/support/userActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AdminCategoriesScreen } from '@/screens/campusAdmin/AdminCategoriesScreen';
 import { AdminCategoryEditorScreen } from '@/screens/campusAdmin/AdminCategoryEditorScreen';
 
-import { fillFields, pressButton, renderAsAdmin } from './support';
+import { renderAsAdmin } from './support';
 
 const CATEGORY = buildCategory({ color: '#3F6AD8' });
 

@@ -1,20 +1,7 @@
 import { buildStaffUser } from '@test/factories/users';
 import { renderScreen, type RenderOptions } from '@test/support/renderScreen';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 export function renderAsAdmin(element: ReactElement, options?: RenderOptions) {
   return renderScreen(element, { user: buildStaffUser({ isAdmin: true }), ...options });
-}
-
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-export async function fillFields(valuesByLabel: Record<string, string>) {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    const field = await screen.findByLabelText(label);
-    await act(async () => fireEvent.changeText(field, value));
-  }
 }

@@ -1,12 +1,13 @@
 import { buildVenue } from '@test/factories/events';
 import { buildPage } from '@test/factories/pages';
 import { fakeApi } from '@test/support/environment';
+import { fillFields, pressButton } from '@test/support/userActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AdminVenueEditorScreen } from '@/screens/campusAdmin/AdminVenueEditorScreen';
 import { AdminVenuesScreen } from '@/screens/campusAdmin/AdminVenuesScreen';
 
-import { fillFields, pressButton, renderAsAdmin } from './support';
+import { renderAsAdmin } from './support';
 
 const VENUE = buildVenue({ name: 'Great Hall', lat: 42.700000123 });
 
@@ -102,4 +103,20 @@ test('deleting a venue that is already gone succeeds', async () => {
   await pressButton('Delete venue');
 
   await waitFor(() => expect(onGoBack).toHaveBeenCalledTimes(1));
+});
+
+test('the list shows a saved venue before its refetch returns', async () => {
+  fakeApi.respond('put', '/venues/{venue_id}', { ...VENUE, name: 'Old Hall' });
+  await renderAsAdmin(
+    <>
+      <AdminVenuesScreen />
+      <AdminVenueEditorScreen route={{ params: { venueId: VENUE.id } }} />
+    </>,
+  );
+  await fillFields({ Name: 'Old Hall' });
+  fakeApi.stall('get', '/venues');
+
+  await pressButton('Save venue');
+
+  expect(await screen.findByText('Old Hall')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { buildStaffUser } from '@test/factories/users';
 import { createFakeDeviceServices } from '@test/fakes/device';
 import { fakeApi } from '@test/support/environment';
 import { renderScreen, type RenderOptions } from '@test/support/renderScreen';
+import { pressButton } from '@test/support/userActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
@@ -34,11 +35,6 @@ function buildEntry(title: string, overrides: Partial<VenueScheduleEntry> = {}) 
 
 function renderMap(venueId?: string, options?: RenderOptions) {
   return renderScreen(<MapScreen route={{ params: { venueId } }} />, options);
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 beforeEach(() => {

@@ -6,8 +6,7 @@ import { ADMIN_USER, buildImportResult } from '@test/factories/schoolAdmin';
 import { buildPickedFile } from '@test/fakes/device/fakeFiles';
 import { fakeApi } from '@test/support/environment';
 import { renderScreen } from '@test/support/renderScreen';
-
-import { pressButton } from './support';
+import { pressButton } from '@test/support/userActions';
 
 const PATH = '/users/import';
 const FAULTY_RESULT = buildImportResult({

@@ -3,8 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPage } from '@test/factories/pages';
 import { buildSchoolUser } from '@test/factories/schoolAdmin';
 import { fakeApi } from '@test/support/environment';
+import { pressButton } from '@test/support/userActions';
 
-import { pressButton, renderPeople } from './support';
+import { renderPeople } from './support';
 
 const USER_PATH = '/users/{user_id}';
 const getPatchBodies = () => fakeApi.getRequests('patch', USER_PATH).map(({ body }) => body);
@@ -130,4 +131,14 @@ test('the refusal to remove the last admin is explained', async () => {
   await pressButton('Remove admin');
 
   expect(await screen.findByText(/only admin/)).toBeOnTheScreen();
+});
+
+test('a refused name is not reported as a wrong address', async () => {
+  await renderPeople();
+  const fields = { name: 'String contains a control character' };
+  fakeApi.fail('post', '/users', { status: 422, error: 'invalid_input', fields });
+
+  await submitNewParent();
+
+  expect(await screen.findByText(/^This name has characters/)).toBeOnTheScreen();
 });

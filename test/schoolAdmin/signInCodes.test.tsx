@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSchoolUser } from '@test/factories/schoolAdmin';
 import { fakeApi } from '@test/support/environment';
+import { pressButton } from '@test/support/userActions';
 
-import { pressButton, renderPeople } from './support';
+import { renderPeople } from './support';
 
 const CODE_PATH = '/users/{user_id}/sign-in-code';
 const ISSUED_CODE = { signInCode: 'ABCD-1234-WXYZ', expiresAt: '2027-01-25T14:00:00Z' };
@@ -79,4 +80,32 @@ test('a lost PDF says how to print the codes again', async () => {
   await pressButton('Print 2 codes');
 
   expect(await screen.findByText(/replace the unused codes/)).toBeOnTheScreen();
+});
+
+async function issueCodeAndEdit(savedUser = buildSchoolUser()) {
+  await renderPeople();
+  fakeApi.respond('post', CODE_PATH, ISSUED_CODE);
+  fakeApi.respond('patch', '/users/{user_id}', savedUser);
+  await pressButton(/Dana Okafor/);
+  await pressButton('Issue sign-in code');
+  await screen.findByText(ISSUED_CODE.signInCode);
+  await pressButton('Edit details and role');
+}
+
+test('an issued code is still shown after the person is edited', async () => {
+  await issueCodeAndEdit();
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(ISSUED_CODE.signInCode)).toBeOnTheScreen();
+});
+
+test('a code that a role change revoked is no longer shown', async () => {
+  await issueCodeAndEdit(buildSchoolUser({ role: 'attendee' }));
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Attendee' }));
+  await pressButton('Save');
+  await pressButton('Change role');
+
+  expect(await screen.findByRole('button', { name: 'Issue sign-in code' })).toBeOnTheScreen();
 });

@@ -1,11 +1,13 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { SchoolUser, useUsersQuery } from '@/api/users';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { QueryState } from '@/components/feedback/QueryState';
+import { RefreshFailureNotice } from '@/components/feedback/RefreshFailureNotice';
 import { DataList } from '@/components/layout/DataList';
 import { ListGroupItem } from '@/components/layout/ListGroup';
 import { Text } from '@/components/text/Text';
@@ -15,6 +17,8 @@ import { PersonRow } from './PersonRow';
 
 interface PeopleListProps {
   query: ReturnType<typeof useUsersQuery>;
+  /** The list returns to its first row when this changes. */
+  searchQuery: string | undefined;
   header: ReactNode;
   onSelect: (user: SchoolUser) => void;
   onClearFilters: () => void;
@@ -22,13 +26,17 @@ interface PeopleListProps {
 
 export function PeopleList({
   query,
+  searchQuery,
   header,
   onSelect,
   onClearFilters,
 }: PeopleListProps): ReactElement {
   const { users = [], totalCount = 0 } = query.data ?? {};
+  const listRef = useRef<FlashListRef<SchoolUser>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchQuery]);
   return (
     <DataList
+      ref={listRef}
       data={users}
       hasRowGap={false}
       keyExtractor={(user) => user.id}
@@ -43,6 +51,7 @@ export function PeopleList({
       ListHeaderComponent={
         <View className="gap-3 pb-2">
           {header}
+          <RefreshFailureNotice query={query} />
           {totalCount > 0 && (
             <Text role="heading" variant="eyebrow" tone="primary">
               {formatCount(totalCount, 'person', 'people')}

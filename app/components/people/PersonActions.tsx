@@ -18,9 +18,10 @@ import { PERSON_ERROR_MESSAGES } from './personRules';
 interface PersonActionsProps {
   user: SchoolUser;
   onEdit: () => void;
+  onDeactivated: () => void;
 }
 
-export function PersonActions({ user, onEdit }: PersonActionsProps): ReactElement {
+export function PersonActions({ user, onEdit, onDeactivated }: PersonActionsProps): ReactElement {
   const confirm = useConfirm();
   const { error, isPending, mutate: updateUser } = useUpdateUserMutation();
   const subject = useCurrentUser().id === user.id ? 'You' : 'They';
@@ -46,7 +47,8 @@ export function PersonActions({ user, onEdit }: PersonActionsProps): ReactElemen
       cancelLabel: 'Keep active',
       isDestructive: true,
     });
-    if (isConfirmed) updateUser({ id: user.id, isActive: false });
+    if (isConfirmed)
+      updateUser({ id: user.id, isActive: false }, { onSuccess: () => onDeactivated() });
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIssueSignInCodeMutation } from '@/api/signInCodes';
 import { useLatestUser, type SchoolUser } from '@/api/users';
 import { StatusPill } from '@/components/feedback/StatusPill';
 import { useToast } from '@/components/feedback/useToast';
@@ -26,10 +27,14 @@ export function PersonSheet({ initialUser, onClose }: PersonSheetProps): ReactEl
   const [shownUser, setShownUser] = useState(initialUser);
   const [isEditing, setIsEditing] = useState(false);
   const user = useLatestUser(shownUser);
+  // The code cannot be fetched again, so it must outlive its section while the form is shown.
+  const codeMutation = useIssueSignInCodeMutation();
   const form = usePersonForm({
     user,
     onSaved: (savedUser) => {
       if (user) showToast('Saved');
+      // A role change revokes the code.
+      if (savedUser.role !== user?.role) codeMutation.reset();
       setShownUser(savedUser);
       setIsEditing(false);
     },
@@ -55,9 +60,9 @@ export function PersonSheet({ initialUser, onClose }: PersonSheetProps): ReactEl
         <AccountStatePill user={user} />
       </View>
       {usesSignInCode(user.role) && user.state !== 'deactivated' && (
-        <SignInCodeSection user={user} />
+        <SignInCodeSection user={user} mutation={codeMutation} />
       )}
-      <PersonActions user={user} onEdit={startEditing} />
+      <PersonActions user={user} onEdit={startEditing} onDeactivated={codeMutation.reset} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useCurrentUser } from '@/api/currentUser';
 import { getErrorMessage } from '@/api/errorMessages';
-import { useIssueSignInCodeMutation, type IssuedSignInCode } from '@/api/signInCodes';
+import type { IssuedSignInCode, useIssueSignInCodeMutation } from '@/api/signInCodes';
 import type { SchoolUser } from '@/api/users';
 import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
@@ -49,10 +49,15 @@ function SignInCodeCard({ signInCode, expiresAt }: IssuedSignInCode): ReactEleme
   );
 }
 
-export function SignInCodeSection({ user }: { user: SchoolUser }): ReactElement {
+interface SignInCodeSectionProps {
+  user: SchoolUser;
+  mutation: ReturnType<typeof useIssueSignInCodeMutation>;
+}
+
+export function SignInCodeSection({ user, mutation }: SignInCodeSectionProps): ReactElement {
   const confirm = useConfirm();
   const { school } = useCurrentUser();
-  const { data: issuedCode, error, isPending, mutate } = useIssueSignInCodeMutation();
+  const { data: issuedCode, error, isPending, mutate } = mutation;
 
   async function issueCode(): Promise<void> {
     const isConfirmed =

@@ -16,6 +16,7 @@ export const EMAIL_ERROR_MESSAGES: ErrorMessages = {
 };
 
 export const PERSON_ERROR_MESSAGES: ErrorMessages = {
+  invalid_input: 'This name has characters that can’t be saved. Type it again.',
   last_admin: 'This is the school’s only admin. Make someone else an admin first.',
   admin_must_be_staff: 'Only staff can be admins.',
   sign_in_code_not_allowed: 'Sign-in codes are only for active parents and attendees.',

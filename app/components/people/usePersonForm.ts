@@ -40,7 +40,7 @@ export interface PersonFormState {
 }
 
 function isEmailError(error: unknown): boolean {
-  return error instanceof ApiError && error.code in EMAIL_ERROR_MESSAGES;
+  return error instanceof ApiError && error.code in EMAIL_ERROR_MESSAGES && !error.fields.name;
 }
 
 export function usePersonForm({ user, onSaved, onClose }: PersonFormOptions): PersonFormState {

@@ -9,6 +9,7 @@ import { EventCover } from '@/components/event/EventCover';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { QueryState } from '@/components/feedback/QueryState';
+import { RefreshFailureNotice } from '@/components/feedback/RefreshFailureNotice';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
@@ -49,10 +50,15 @@ export function AdminCategoriesScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Categories" onBack={navigation.goBack} />
-      <QueryState query={query} skeleton={<ListSkeleton variant="rows" />}>
+      <QueryState
+        query={query}
+        skeleton={<ListSkeleton variant="rows" />}
+        errorTitle="Couldn’t load the categories"
+      >
         {(categories) => (
           <>
             <ScrollContent onRefresh={query.refetch}>
+              <RefreshFailureNotice query={query} />
               <CategoryList categories={categories} />
             </ScrollContent>
             <BottomBar>

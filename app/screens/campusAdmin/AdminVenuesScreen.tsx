@@ -9,6 +9,7 @@ import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { QueryState } from '@/components/feedback/QueryState';
+import { RefreshFailureNotice } from '@/components/feedback/RefreshFailureNotice';
 import { SearchField } from '@/components/inputs/SearchField';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen } from '@/components/layout/Screen';
@@ -92,7 +93,12 @@ export function AdminVenuesScreen(): ReactElement {
         subtitle={query.data?.length ? formatVenueCount(query.data.length) : undefined}
         onBack={navigation.goBack}
       />
-      <QueryState query={query} skeleton={<ListSkeleton variant="rows" />}>
+      <RefreshFailureNotice query={query} className="mx-page mb-3" />
+      <QueryState
+        query={query}
+        skeleton={<ListSkeleton variant="rows" />}
+        errorTitle="Couldn’t load the venues"
+      >
         {(venues) => <VenueDirectory venues={venues} onRefresh={query.refetch} />}
       </QueryState>
     </Screen>

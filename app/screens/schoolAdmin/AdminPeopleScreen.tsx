@@ -71,6 +71,7 @@ export function AdminPeopleScreen(): ReactElement {
       </View>
       <PeopleList
         query={query}
+        searchQuery={filters.q}
         header={
           <>
             <PeopleFilters filters={filters} onChange={setFilters} />
