@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -28,8 +28,6 @@ export function MapSearch({
   onHeightChange,
 }: MapSearchProps): ReactElement {
   const topInset = useEdgeToEdgeTopInset();
-  const containerRef = useRef<View>(null);
-  const [windowOffset, setWindowOffset] = useState(0);
   const [query, setQuery] = useState('');
   const results = useVenueSearch(venues, query);
   const isOpen = selection?.kind === 'search';
@@ -54,16 +52,10 @@ export function MapSearch({
   }
 
   return (
-    <View
-      ref={containerRef}
-      pointerEvents="box-none"
-      className="absolute inset-0"
-      // The offline banner moves the screen down, which KeyboardAvoidingView does not measure.
-      onLayout={() => containerRef.current?.measureInWindow((_x, y) => setWindowOffset(y))}
-    >
+    <View pointerEvents="box-none" className="absolute inset-0">
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={windowOffset}
+        automaticOffset
         pointerEvents="box-none"
         style={styles.fill}
       >

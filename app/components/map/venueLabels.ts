@@ -1,7 +1,8 @@
 import type { Venue } from '@/api/venues';
+import { formatCount } from '@/lib/organize/formatCount';
 
 export function formatVenueCount(venueCount: number): string {
-  return venueCount === 1 ? '1 venue' : `${venueCount.toLocaleString('en')} venues`;
+  return formatCount(venueCount, 'venue');
 }
 
 /** Returns the building that all `venues` are in, or an empty string. */
