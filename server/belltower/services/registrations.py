@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from datetime import timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, literal_column, select
@@ -13,6 +14,7 @@ from belltower.models.user import User
 from belltower.schemas.registrations import RegistrationSummary
 from belltower.services.event_visibility import require_visible_event
 from belltower.services.lookup import get_by_id
+from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 from belltower.services.registration_queries import get_waitlist_position, summarize_registration
 from belltower.services.seats import lock_event, release_registration, take_seat
 from belltower.services.session_choices import (
@@ -22,6 +24,9 @@ from belltower.services.session_choices import (
 )
 from belltower.services.tickets import sign_ticket
 from belltower.services.user_locks import lock_acting_user
+
+# Each cancellation leaves a row that every scanner downloads.
+CANCELLATION_LIMIT = RateLimit("registration-cancellation", 60, timedelta(hours=1))
 
 _SELECT_ACTIVE_REGISTRATION_ID = select(Registration.id).where(
     Registration.user_id == bindparam("user_id"),
@@ -69,7 +74,7 @@ def change_sessions(
     user: User, registration_id: UUID, session_ids: Collection[UUID]
 ) -> RegistrationSummary:
     event, registration = _lock_own_registration(user, registration_id)
-    _require_running_event(event)
+    _require_upcoming_event(event)
     if registration.status is RegistrationStatus.CANCELLED:
         raise ConflictError(
             "registration_cancelled", f"registration_id={registration_id} is cancelled"
@@ -84,6 +89,7 @@ def change_sessions(
 
 def cancel_registration(user: User, registration_id: UUID) -> None:
     """Cancel the user's registration. Cancelling it again changes nothing."""
+    enforce_rate_limit(CANCELLATION_LIMIT, user.id)
     event, registration = _lock_own_registration(user, registration_id)
     if registration.status is RegistrationStatus.CANCELLED:
         return
@@ -91,7 +97,7 @@ def cancel_registration(user: User, registration_id: UUID) -> None:
         raise ConflictError(
             "already_checked_in", f"registration_id={registration_id} is checked in"
         )
-    _require_running_event(event)
+    _require_upcoming_event(event)
     release_registration(event, registration)
 
 
@@ -127,7 +133,7 @@ def _move_session_seats(
         session.taken_seat_count += 1
 
 
-def _require_running_event(event: Event) -> None:
+def _require_upcoming_event(event: Event) -> None:
     has_ended = event.end_at is not None and event.end_at <= get_current_time()
     if event.status is not EventStatus.PUBLISHED or has_ended:
         raise ConflictError(
@@ -137,7 +143,7 @@ def _require_running_event(event: Event) -> None:
 
 
 def _require_open_registration(event: Event) -> None:
-    _require_running_event(event)
+    _require_upcoming_event(event)
     now = get_current_time()
     opens_at, closes_at = event.registration_opens_at, event.registration_closes_at
     if opens_at is not None and now < opens_at:

@@ -1,4 +1,5 @@
 from belltower.models.notification import Notification
+from belltower.services.registrations import CANCELLATION_LIMIT
 from belltower.services.seats import release_future_registrations
 from tests.support.assertions import assert_seat_invariants, get_error
 
@@ -110,3 +111,11 @@ def test_releasing_future_registrations_promotes_the_waitlist(factory, store):
         release_future_registrations(seat.user_id)
 
     assert (store.reload(seat).status, store.reload(waiting).status) == ("cancelled", "registered")
+
+
+def test_cancellations_are_rate_limited(factory, student_client):
+    seat = factory.create_registration(factory.create_event(), student_client.user)
+    for _ in range(CANCELLATION_LIMIT.max_attempt_count):
+        student_client.delete(f"/registrations/{seat.id}")
+
+    assert get_error(student_client.delete(f"/registrations/{seat.id}")) == (429, "rate_limited")
