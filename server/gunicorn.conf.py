@@ -11,6 +11,8 @@ wsgi_app = "belltower.production:create_production_app()"
 worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 worker_connections = MAX_CONNECTIONS_PER_WORKER
+# The kernel then spreads connections evenly. Otherwise one worker can accept nearly all.
+reuse_port = True
 keepalive = 75
 graceful_timeout = 10
 # Every server of one system user would claim the same control socket path.

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from belltower.schemas.events import EventDetail, EventListQuery, EventPage
 from belltower.services import event_queries
@@ -13,8 +14,10 @@ blueprint = APIBlueprint("events", __name__)
 @require_access(Access.MEMBER)
 @blueprint.input(EventListQuery, location="query", arg_name="query")
 @blueprint.output(EventPage)
-def list_events(query: EventListQuery) -> EventPage:
-    return event_queries.list_events(get_current_user(), query)
+def list_events(query: EventListQuery) -> Response:
+    page = event_queries.list_events(get_current_user(), query)
+    # Returning the model would make APIFlask convert it to dictionaries first.
+    return Response(page.model_dump_json(by_alias=True), mimetype="application/json")
 
 
 @blueprint.get("/events/<uuid:event_id>")

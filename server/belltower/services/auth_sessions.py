@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -18,6 +19,7 @@ from belltower.realtime.broadcasts import broadcast_revoked_sessions
 from belltower.schemas.auth import TokenResponse
 from belltower.services.keys import derive_key
 
+KEY_PURPOSE = "access-token"
 SCHOOL_SIGN_IN_LIFETIME = timedelta(days=30)
 SIGN_IN_CODE_SESSION_LIFETIME = timedelta(days=365)
 
@@ -39,8 +41,8 @@ _SELECT_SESSION_USER = (
 )
 
 
-def _load_signing_key() -> jwt.Key:
-    return jwt.Key.from_secret(derive_key("access-token"), "HS256")
+def _load_jwt_key(signing_key: bytes) -> jwt.Key:
+    return jwt.Key.from_secret(signing_key, "HS256")
 
 
 def issue_access_token(user: User, lifetime: timedelta) -> str:
@@ -49,7 +51,7 @@ def issue_access_token(user: User, lifetime: timedelta) -> str:
     )
     db_session.add(auth_session)
     claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
-    return jwt.encode(claims, _load_signing_key())
+    return jwt.encode(claims, _load_jwt_key(derive_key(KEY_PURPOSE)))
 
 
 def start_session(user: User, lifetime: timedelta) -> TokenResponse:
@@ -61,10 +63,21 @@ def start_session(user: User, lifetime: timedelta) -> TokenResponse:
 def decode_access_token(access_token: str) -> UUID:
     """Return the session ID without querying the database. Raises UnauthorizedError."""
     try:
-        claims = jwt.decode(access_token, _load_signing_key(), options={"require": ["exp", "sid"]})
+        auth_session_id, expiry_timestamp = _verify_token(access_token, derive_key(KEY_PURPOSE))
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("access token is invalid or expired") from error
-    return UUID(claims["sid"])
+    if expiry_timestamp <= get_current_time().timestamp():
+        raise UnauthorizedError("access token is expired")
+    return auth_session_id
+
+
+@lru_cache(maxsize=2048)
+def _verify_token(access_token: str, signing_key: bytes) -> tuple[UUID, int]:
+    """Only the signature check is cached. Expiry and revocation are checked on every request."""
+    claims = jwt.decode(
+        access_token, _load_jwt_key(signing_key), options={"require": ["exp", "sid"]}
+    )
+    return UUID(claims["sid"]), claims["exp"]
 
 
 def authenticate_session(auth_session_id: UUID) -> User:

@@ -1,4 +1,4 @@
-"""The statements of a sync. Each takes the whole batch as arrays, so their number is constant."""
+"""The statements of a sync. Each takes the whole batch as one parameter, so their number is constant."""
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
@@ -6,7 +6,20 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import TableValuedAlias, Uuid, any_, bindparam, cast, func, select, update
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    TableValuedAlias,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    column,
+    func,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import QueryableAttribute
 
@@ -29,26 +42,20 @@ class ScanRecord:
 
 
 def _build_row_source(name: str, *columns: QueryableAttribute[Any]) -> TableValuedAlias:
-    """Build a table from one array parameter for each column. `_build_arrays` fills them."""
-    arrays = [cast(bindparam(f"{name}_{column.key}"), ARRAY(column.type)) for column in columns]
-    column_names = [column.key for column in columns]
-    return func.unnest(*arrays).table_valued(*column_names).render_derived(name)
-
-
-def _build_arrays(source: TableValuedAlias, rows: Collection[object]) -> dict[str, list[object]]:
-    return {
-        f"{source.name}_{column.key}": [getattr(row, column.key) for row in rows]
-        for column in source.c
-    }
+    """Build a table from the parameter `name`, which holds a JSON array of objects."""
+    records = func.json_to_recordset(cast(bindparam(name, type_=Text), JSON))
+    typed_columns = [column(item.key, item.type) for item in columns]
+    return records.table_valued(*typed_columns).render_derived(f"{name}_row", with_types=True)
 
 
 ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
 # A shared lock excludes seat changes and the worker, and lets the gates run in parallel.
-LOCK_EVENTS = (
+LOCKED_EVENTS = (
     select(Event.id, Event.status, Event.start_at, Event.end_at)
-    .where(Event.id == ANY_ID)
+    .where(Event.id == any_(bindparam("event_ids", type_=ARRAY(Uuid))))
     .order_by(Event.id)
     .with_for_update(read=True)
+    .cte()
 )
 LOCK_REGISTRATIONS = (
     select(
@@ -58,10 +65,14 @@ LOCK_REGISTRATIONS = (
         Registration.checked_in_at,
         Registration.undone_at,
         Registration.is_marked_complete,
+        LOCKED_EVENTS.c.status.label("event_status"),
+        LOCKED_EVENTS.c.start_at,
+        LOCKED_EVENTS.c.end_at,
     )
+    .join(LOCKED_EVENTS, LOCKED_EVENTS.c.id == Registration.event_id)
     .where(Registration.id == ANY_ID)
     .order_by(Registration.id)
-    .with_for_update(key_share=True)
+    .with_for_update(key_share=True, of=Registration)
 )
 SELECT_RESULTS = select(CheckinScan.id, CheckinScan.outcome, CheckinScan.checked_in_at).where(
     CheckinScan.id == ANY_ID
@@ -70,7 +81,7 @@ SELECT_VALID_SCANS = select(CheckinScan.registration_id, CheckinScan.scanned_at)
     CheckinScan.registration_id == ANY_ID, CheckinScan.outcome.in_(VALID_SCAN_OUTCOMES)
 )
 SCAN_ROWS = _build_row_source(
-    "new_scan",
+    "new_scans",
     CheckinScan.id,
     CheckinScan.registration_id,
     CheckinScan.scanned_at,
@@ -79,7 +90,7 @@ SCAN_ROWS = _build_row_source(
     CheckinScan.is_open_conflict,
 )
 STATE_ROWS = _build_row_source(
-    "new_state",
+    "new_states",
     Registration.id,
     Registration.status,
     Registration.checked_in_at,
@@ -89,7 +100,7 @@ STATE_ROWS = _build_row_source(
 UPDATE_REGISTRATIONS = (
     update(Registration)
     .where(Registration.id == STATE_ROWS.c.id)
-    .values({column.key: column for column in STATE_ROWS.c if column.key != "id"})
+    .values({name: value for name, value in STATE_ROWS.c.items() if name != "id"})
 )
 INSERT_SCANS_AND_UPDATE_REGISTRATIONS = (
     insert(CheckinScan)
@@ -103,14 +114,14 @@ INSERT_SCANS_AND_UPDATE_REGISTRATIONS = (
 )
 
 
-def lock_event_timings(event_ids: Collection[UUID]) -> dict[UUID, EventTiming]:
-    rows = db_session.execute(LOCK_EVENTS, {"ids": list(event_ids)})
-    return {row.id: EventTiming(row.status, row.start_at, row.end_at) for row in rows}
-
-
-def lock_attendance_states(registration_ids: Collection[UUID]) -> dict[UUID, AttendanceState]:
-    rows = db_session.execute(LOCK_REGISTRATIONS, {"ids": list(registration_ids)})
-    return {row.id: AttendanceState(*row) for row in rows}
+def lock_attendance_states(
+    event_ids: Collection[UUID], registration_ids: Collection[UUID]
+) -> tuple[dict[UUID, EventTiming], dict[UUID, AttendanceState]]:
+    """Lock the registrations that belong to the events, after the events. Return both by ID."""
+    parameters = {"event_ids": list(event_ids), "ids": list(registration_ids)}
+    rows = db_session.execute(LOCK_REGISTRATIONS, parameters).all()
+    events = {row.event_id: EventTiming(row.event_status, row.start_at, row.end_at) for row in rows}
+    return events, {row.id: AttendanceState(*row[:6]) for row in rows}
 
 
 def load_stored_results(scan_ids: Collection[UUID]) -> dict[UUID, ScanResult]:
@@ -127,9 +138,10 @@ def store_scans(
     staff_id: UUID, records: Sequence[ScanRecord], states: Collection[AttendanceState]
 ) -> None:
     """Write the scans and the states, which must come from `lock_attendance_states`."""
-    scan_arrays = _build_arrays(SCAN_ROWS, records)
-    state_arrays = _build_arrays(STATE_ROWS, states)
-    db_session.connection().execute(
-        INSERT_SCANS_AND_UPDATE_REGISTRATIONS,
-        {"scope_id": get_scoped_school_id(), "staff_id": staff_id, **scan_arrays, **state_arrays},
-    )
+    parameters = {
+        "scope_id": get_scoped_school_id(),
+        "staff_id": staff_id,
+        "new_scans": to_json(records).decode(),
+        "new_states": to_json(list(states)).decode(),
+    }
+    db_session.connection().execute(INSERT_SCANS_AND_UPDATE_REGISTRATIONS, parameters)

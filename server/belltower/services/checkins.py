@@ -26,8 +26,9 @@ def sync_scans(staff: User, scans: Sequence[ScanInput]) -> ScanSyncResponse:
     registration_ids = {
         scan.id: _resolve_registration_id(staff.school, scan) for scan in unique_scans
     }
-    events = checkin_storage.lock_event_timings({scan.event_id for scan in unique_scans})
-    states = checkin_storage.lock_attendance_states(set(filter(None, registration_ids.values())))
+    events, states = checkin_storage.lock_attendance_states(
+        {scan.event_id for scan in unique_scans}, set(filter(None, registration_ids.values()))
+    )
     results = checkin_storage.load_stored_results(registration_ids.keys())
     new_scans = [scan for scan in unique_scans if scan.id not in results]
     has_undo = any(scan.is_undo for scan in new_scans)

@@ -8,12 +8,12 @@ from belltower.database import db_session
 from belltower.models.event import Event
 from belltower.schemas.event_editing import EventCounts
 from belltower.schemas.events import EventListView, EventPage
-from belltower.services.event_queries import build_view_condition
+from belltower.services.event_queries import VIEW_CONDITIONS
 
 
 def count_events() -> EventCounts:
     counts = [
-        func.count(Event.id).filter(build_view_condition(view)).label(view.value)
+        func.count(Event.id).filter(VIEW_CONDITIONS[view]).label(view.value)
         for view in EventListView
     ]
     return EventCounts.model_validate(db_session.execute(select(*counts)).one())

@@ -16,11 +16,12 @@ from belltower.services.event_visibility import require_visible_event
 from belltower.services.lookup import get_by_id
 from belltower.services.rate_limits import RateLimit, enforce_rate_limit
 from belltower.services.registration_queries import get_waitlist_position, summarize_registration
-from belltower.services.seats import lock_event, release_registration, take_seat
+from belltower.services.registration_storage import insert_registration, lock_event_and_sessions
+from belltower.services.seats import lock_event, release_registration
 from belltower.services.session_choices import (
     load_sessions,
     require_session_seats,
-    resolve_session_choice,
+    require_valid_session_choice,
 )
 from belltower.services.tickets import sign_ticket
 from belltower.services.user_locks import lock_acting_user
@@ -40,33 +41,34 @@ def register_user(user: User, event_id: UUID, session_ids: Collection[UUID]) -> 
     # The user's lock orders that user's requests, so this check need not hold up the event's queue.
     lock_acting_user(user)
     require_no_active_registration(user, event_id)
-    event = require_visible_event(user, lock_event(event_id))
+    event, sessions = lock_event_and_sessions(event_id, session_ids)
+    require_visible_event(user, event)
     _require_open_registration(event)
-    registration = add_registration(user, event, resolve_session_choice(event, session_ids))
-    waitlist_position = None if registration.holds_seat else event.waitlisted_count
-    return summarize_registration(registration, waitlist_position)
+    require_valid_session_choice(session_ids, sessions)
+    waitlist_position = None if event.seats_left > 0 else event.waitlisted_count + 1
+    return summarize_registration(add_registration(user, event, sessions), waitlist_position)
 
 
 def add_registration(user: User, event: Event, sessions: list[EventSession]) -> Registration:
     """Give the user a seat at a locked event, or a waitlist entry when it is full."""
-    if event.seats_left > 0:
+    has_seat = event.seats_left > 0
+    if has_seat:
         require_session_seats(sessions)
-        take_seat(event, sessions)
-        status = RegistrationStatus.REGISTERED
-    else:
-        event.waitlisted_count += 1
-        status = RegistrationStatus.WAITLISTED
     registration_id = uuid4()
     registration = Registration(
         id=registration_id,
+        school_id=event.school_id,
         event_id=event.id,
         user_id=user.id,
         session_ids=[session.id for session in sessions],
-        status=status,
+        status=RegistrationStatus.REGISTERED if has_seat else RegistrationStatus.WAITLISTED,
+        needs_session_choice=False,
+        is_marked_complete=False,
+        created_at=get_current_time(),
+        checked_in_at=None,
         qr_signature=sign_ticket(user.school, registration_id, event.id),
     )
-    db_session.add(registration)
-    db_session.flush()
+    insert_registration(registration, event, sessions)
     return registration
 
 
@@ -79,7 +81,8 @@ def change_sessions(
         raise ConflictError(
             "registration_cancelled", f"registration_id={registration_id} is cancelled"
         )
-    sessions = resolve_session_choice(event, session_ids)
+    sessions = load_sessions(event, session_ids or None)
+    require_valid_session_choice(session_ids, sessions)
     if registration.holds_seat:
         _move_session_seats(event, registration, sessions)
     registration.session_ids = [session.id for session in sessions]

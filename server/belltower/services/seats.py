@@ -35,12 +35,6 @@ def lock_event(event_id: UUID) -> Event:
     return event
 
 
-def take_seat(event: Event, sessions: Iterable[EventSession]) -> None:
-    event.taken_seat_count += 1
-    for session in sessions:
-        session.taken_seat_count += 1
-
-
 def release_registration(event: Event, registration: Registration) -> None:
     """Cancel an active registration, and give its seat to the waitlist."""
     if registration.holds_seat:
@@ -108,7 +102,9 @@ def _promote_registration(
     registration.session_ids = [session.id for session in kept_sessions]
     registration.status = RegistrationStatus.REGISTERED
     event.waitlisted_count -= 1
-    take_seat(event, kept_sessions)
+    event.taken_seat_count += 1
+    for session in kept_sessions:
+        session.taken_seat_count += 1
 
 
 def _notify_promoted_users(event: Event, registrations: Iterable[Registration]) -> None:

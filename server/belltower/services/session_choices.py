@@ -46,9 +46,10 @@ def load_sessions(event: Event, session_ids: Collection[UUID] | None = None) -> 
     return list(db_session.scalars(_SELECT_SESSIONS_BY_ID, parameters))
 
 
-def resolve_session_choice(event: Event, session_ids: Collection[UUID]) -> list[EventSession]:
-    """Return the chosen sessions. An empty choice means the event's only session."""
-    sessions = load_sessions(event, session_ids or None)
+def require_valid_session_choice(
+    session_ids: Collection[UUID], sessions: Sequence[EventSession]
+) -> None:
+    """`sessions` are the rows for `session_ids`, or all of the event's if that is empty."""
     if not session_ids and len(sessions) != 1:
         raise InvalidInputError({"sessionIds": "choose at least one session"})
     if unknown_ids := set(session_ids) - {session.id for session in sessions}:
@@ -61,7 +62,6 @@ def resolve_session_choice(event: Event, session_ids: Collection[UUID]) -> list[
             f" of session_id={earlier.id} ends",
             session_ids=[earlier.id, later.id],
         )
-    return sessions
 
 
 def find_overlapping_sessions(
