@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { Schemas } from '@/api/types';
 
-import { SCAN_QUEUE_KEY_PREFIX, subscribeToSessionEnd } from './auth';
+import { SCAN_QUEUE_KEY_PREFIX, subscribeToSessionEnd, useAuthStore } from './auth';
 import { createScanStorage } from './scanStorage';
 
 export type QueuedScan = Schemas['ScanInput'] & { registrationId: string };
@@ -52,7 +52,9 @@ export async function loadScanQueue(userId: string): Promise<void> {
     scanStorage.read(userId),
     receiptStorage.read(userId),
   ]);
-  if (!isLoaded()) useScanQueueStore.setState({ userId, scans, receipts });
+  // The user can sign out during the read.
+  const isSignedIn = useAuthStore.getState().session?.userId === userId;
+  if (isSignedIn && !isLoaded()) useScanQueueStore.setState({ userId, scans, receipts });
 }
 
 /** Resolves once `scan` is in durable storage. Rejects, and queues nothing, if the write fails. */
@@ -71,6 +73,7 @@ export async function acknowledgeScans(userId: string, receipts: ScanReceipt[]):
     receipts: [...excludeItems(state.receipts, receipts), ...receipts],
     hasSyncFailed: false,
   }));
+  // In this order, an interruption repeats a scan, which the server ignores, and hides none.
   await receiptStorage.write(userId, receipts);
   await scanStorage.remove(userId, receipts);
 }

@@ -12,7 +12,17 @@ export interface ScanStorage<Item> {
   remove(userId: string, items: readonly Item[]): Promise<void>;
 }
 
-/** Gives each item its own key, so that a write is atomic and as fast in a long queue as in a short one. */
+/** An unreadable entry stays in storage, and does not keep the others from syncing. */
+function parseEntry<Item>(key: string, json: string | null): Item[] {
+  try {
+    return json === null ? [] : [JSON.parse(json)];
+  } catch (error) {
+    console.warn(`Stored scan with key=${key} is not valid JSON`, error);
+    return [];
+  }
+}
+
+/** Gives each item its own key, so that no write can replace another item. */
 export function createScanStorage<Item extends StoredScan>(keyPrefix: string): ScanStorage<Item> {
   const buildKey = (userId: string, id: string): string => `${keyPrefix}:${userId}:${id}`;
   return {
@@ -22,7 +32,7 @@ export function createScanStorage<Item extends StoredScan>(keyPrefix: string): S
         allKeys.filter((key) => key.startsWith(buildKey(userId, ''))),
       );
       return entries
-        .flatMap(([, json]): Item[] => (json === null ? [] : [JSON.parse(json)]))
+        .flatMap(([key, json]) => parseEntry<Item>(key, json))
         .sort((first, second) => Date.parse(first.scannedAt) - Date.parse(second.scannedAt));
     },
     async write(userId, items) {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, waitFor } from '@testing-library/react-native';
 import { buildEvent, NOW } from '@test/factories/events';
 import { buildPage } from '@test/factories/pages';
@@ -7,6 +8,7 @@ import { createFakeDeviceServices } from '@test/fakes/device';
 import { fakeApi, setOnline, signIn, terminateApp } from '@test/support/environment';
 import { renderScreen } from '@test/support/renderScreen';
 
+import { REQUEST_TIMEOUT_MS } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { getRosterKey } from '@/api/rosters';
 import { syncScanQueue } from '@/api/scanSync';
@@ -15,9 +17,9 @@ import {
   SYNC_RETRY_INTERVAL_MS,
 } from '@/components/checkin/CheckinBackgroundWork';
 import { endSession } from '@/stores/auth';
-import { enqueueScan, useScanQueueStore } from '@/stores/scanQueue';
+import { enqueueScan, loadScanQueue, useScanQueueStore } from '@/stores/scanQueue';
 
-import { buildScan, listSentBatches, respondToSync, staff } from './support';
+import { buildScan, buildSyncResponse, listSentBatches, respondToSync, staff } from './support';
 
 const scan = buildScan();
 const signInAs = (user = staff) => signIn(user, createFakeDeviceServices());
@@ -78,6 +80,58 @@ test('a scan that the response omits stays queued', async () => {
   await syncScanQueue();
 
   expect(getQueuedScans()).toEqual([scan]);
+});
+
+test('an unreadable entry does not keep the other scans from syncing', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  await AsyncStorage.setItem(`scan-queue:1:${staff.id}:scan-0`, '{');
+  await terminateApp();
+  await signInAs();
+
+  await syncScanQueue();
+
+  expect(listSentBatches()).toEqual([[scan]]);
+});
+
+test('a queue that is read during sign-out does not reach the next user', async () => {
+  await terminateApp();
+  await signInAs();
+
+  await Promise.all([loadScanQueue(staff.id), endSession()]);
+
+  expect(getQueuedScans()).toEqual([]);
+});
+
+test('a scan is sent again after a restart if its entry could not be removed', async () => {
+  jest.mocked(AsyncStorage.multiRemove).mockRejectedValueOnce(new Error('database is locked'));
+  await syncScanQueue();
+  await terminateApp();
+  await signInAs();
+
+  await syncScanQueue();
+
+  expect(listSentBatches()).toEqual([[scan], [scan]]);
+});
+
+test('a scan that is queued during a sync is sent in the next batch', async () => {
+  const laterScan = buildScan({ id: 'scan-2' });
+  fakeApi.respond('post', '/checkins/sync', async ({ body }) => {
+    respondToSync();
+    await enqueueScan(staff.id, laterScan);
+    return buildSyncResponse(body);
+  });
+
+  await syncScanQueue();
+
+  expect(listSentBatches()).toEqual([[scan], [laterScan]]);
+});
+
+test('a scan whose request times out stays queued', async () => {
+  fakeApi.stall('post', '/checkins/sync');
+
+  await Promise.all([syncScanQueue(), jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + 1)]);
+
+  expect(useScanQueueStore.getState()).toMatchObject({ scans: [scan], hasSyncFailed: true });
 });
 
 test('a long queue is sent in batches of 500', async () => {
