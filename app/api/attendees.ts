@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api } from './client';
+import { useShareFileMutation } from './files';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { getRosterKey, refreshRoster, type AttendeeRoster } from './rosters';
@@ -101,6 +102,23 @@ export function useDismissConflictMutation(
     updateRoster(eventId, ({ conflicts }) => ({
       conflicts: conflicts.filter((conflict) => conflict.registrationId !== registrationId),
     }));
+  });
+}
+
+/** Shares the attendees who have a status, or all of them for `null`, with this phone's queued scans. */
+export function useShareCsvMutation(
+  event: Schemas['RosterEvent'],
+): UseMutationResult<void, Error, Schemas['RegistrationStatus'] | null> {
+  const { mutateAsync: shareFile } = useShareFileMutation();
+  return useMutation({
+    mutationFn: async (status) => {
+      await syncScanQueue();
+      await shareFile({
+        path: `/events/${event.id}/attendees.csv${status ? `?status=${status}` : ''}`,
+        fileName: `${event.title} attendees.csv`,
+        mimeType: 'text/csv',
+      });
+    },
   });
 }
 

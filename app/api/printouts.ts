@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useDeviceServices } from '@/device';
 
 import { api } from './client';
+import { syncScanQueue } from './scanSync';
 
 // The device's own download gives up after 10 s without data on Android, and the server can take
 // that long to render thousands of tickets.
@@ -31,6 +32,8 @@ export function useSharePrintoutMutation(): UseMutationResult<void, Error, Print
   const { files } = useDeviceServices();
   return useMutation({
     mutationFn: async (printout) => {
+      // The attendee list shows who has arrived.
+      if (printout.kind === 'attendees') await syncScanQueue();
       const file = await files.writeFile({
         content: new Uint8Array(await fetchPrintout(printout)),
         fileName: `${printout.hostName ?? printout.event.title} ${printout.kind}.pdf`,

@@ -74,7 +74,7 @@ test('attendees', async ({ createUser, openApp, school }) => {
   await captureWhenVisible(page, 'Export CSV', 'attendees-export');
   await pressButton(page, 'Close');
   await pressButton(page, 'Add walk-in');
-  await expect(page.getByRole('button', { name: /^Add Maya/ })).toBeAttached();
+  await expect(page.getByRole('dialog').getByText('Maya Okafor')).toBeAttached();
   await captureScreen(page, 'attendees-walk-in');
   await pressButton(page, 'Close');
   await page.getByLabel('Search attendees').fill('nunez');

@@ -164,7 +164,7 @@ test('the event editor', async ({ createUser, openApp }) => {
   await captureScreen(page, 'editor-sessions');
   await pressButton(page, /^Ms Okonkwo/);
   await page
-    .getByRole('button', { name: /^Appointment/ })
+    .getByRole('button', { name: /Appointment · / })
     .nth(1)
     .scrollIntoViewIfNeeded();
   await captureScreen(page, 'editor-host-slots');

@@ -4,7 +4,9 @@ import { NOW } from '@test/factories/events';
 import { buildRoster, buildRosterEntry, buildRosterEvent, TICKET } from '@test/factories/rosters';
 import { createFakeDeviceServices } from '@test/fakes/device';
 import { fakeApi, setOnline } from '@test/support/environment';
+import { pressControl } from '@test/support/pressControl';
 import { renderScreen } from '@test/support/renderScreen';
+import { renderPushedScreen } from '@test/support/systemBack';
 
 import { syncScanQueue } from '@/api/scanSync';
 import { ScannerScreen } from '@/screens/checkin/ScannerScreen';
@@ -25,8 +27,6 @@ async function scanCode(code = TICKET.ticketCode) {
 }
 
 const findResult = (name: RegExp) => screen.findByRole('alert', { name });
-const pressButton = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
@@ -139,7 +139,7 @@ test('undo is queued with a later time than its scan', async () => {
   setOnline(false);
   await scanCode();
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   const [scan, undo] = useScanQueueStore.getState().scans;
   expect(undo?.isUndo).toBe(true);
@@ -150,9 +150,46 @@ test('undo is queued with a later time than its scan', async () => {
 test('the torch button switches the torch on', async () => {
   await renderScanner();
 
-  await pressButton('Turn torch on');
+  await pressControl('Turn torch on');
 
   expect(screen.getByTestId('camera-view').props.isTorchOn).toBe(true);
+});
+
+test('the torch is still on after a name lookup', async () => {
+  await renderScanner();
+  await pressControl('Turn torch on');
+  await pressControl('Find by name');
+
+  await pressControl('Back');
+
+  expect(screen.getByTestId('camera-view').props.isTorchOn).toBe(true);
+});
+
+test('the system’s back button returns from the lookup to the camera', async () => {
+  const pressSystemBack = await renderPushedScreen(<ScannerScreen route={route} />, {
+    user: staff,
+  });
+  await pressControl('Find by name');
+
+  await pressSystemBack();
+
+  expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
+});
+
+test('the header leads to the attendee list', async () => {
+  const { onNavigate } = await renderScreen(<ScannerScreen route={route} />, { user: staff });
+
+  await pressControl('Attendees');
+
+  expect(onNavigate).toHaveBeenCalledWith('Attendees', route.params);
+});
+
+test('a lookup that finds only a cancelled registration offers a walk-in', async () => {
+  await renderScanner(buildRoster({ entries: [buildRosterEntry({ status: 'cancelled' })] }));
+
+  await pressControl('Find by name');
+
+  expect(screen.getByRole('button', { name: 'Add walk-in' })).toBeOnTheScreen();
 });
 
 test.each(['nunez', 'NÚÑ'])('the query %s finds Ana Núñez offline', async (query) => {
@@ -162,7 +199,7 @@ test.each(['nunez', 'NÚÑ'])('the query %s finds Ana Núñez offline', async (q
   ];
   await renderScanner(buildRoster({ entries }));
   setOnline(false);
-  await pressButton('Find by name');
+  await pressControl('Find by name');
 
   fireEvent.changeText(screen.getByLabelText('Search attendees'), query);
 
@@ -179,7 +216,7 @@ test('without camera permission, one of two namesakes is checked in by name', as
   ];
   await renderScanner(buildRoster({ entries }), device);
 
-  await pressButton('Check in Maya Okafor, Student · maya.okafor2');
+  await pressControl('Check in Maya Okafor, Student · maya.okafor2');
 
   await waitFor(() => expect(listSentBatches()).toMatchObject([[{ registrationId: 'second' }]]));
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();

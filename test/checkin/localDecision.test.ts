@@ -6,8 +6,8 @@ import {
   applyLocalScans,
   buildUnlistedAttendee,
   indexRosterEntries,
-} from '@/components/checkin/attendance';
-import { decideScan } from '@/components/checkin/scanResult';
+} from '@/lib/checkin/attendance';
+import { decideScan } from '@/lib/checkin/scanResult';
 import { createCodeDebouncer, REPEAT_READ_INTERVAL_MS } from '@/lib/checkin/codeDebouncer';
 import type { QueuedScan, ScanReceipt } from '@/stores/scanQueue';
 import { getServerTimeMs, measureClockOffset } from '@/stores/serverClock';

@@ -28,7 +28,7 @@ test('a surrogate pair stays in one chunk', async () => {
 });
 
 test('removing a value removes all of its chunks', async () => {
-  await chunkedStorage.setItem('key', 'a'.repeat(2 * CHUNK_LENGTH));
+  await chunkedStorage.setItem('key', 'a'.repeat(2 * CHUNK_LENGTH + 1));
 
   await chunkedStorage.removeItem('key');
 

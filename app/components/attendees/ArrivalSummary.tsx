@@ -7,20 +7,14 @@ import { View } from 'react-native';
 import { useTimeZone } from '@/api/useTimeZone';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
-import {
-  countSeatHolders,
-  type RosterEvent,
-  type StatusCounts,
-} from '@/components/checkin/attendance';
-import {
-  describeArrivals,
-  describeClosedWindow,
-  joinDetails,
-} from '@/components/checkin/checkinText';
+import { describeArrivals, describeClosedWindow } from '@/components/checkin/checkinText';
 import { ProgressRing } from '@/components/feedback/ProgressRing';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/text/Text';
+import { countSeatHolders, type RosterEvent, type StatusCounts } from '@/lib/checkin/attendance';
 import type { CheckinPhase } from '@/lib/checkin/checkinWindow';
+import { joinDetails } from '@/lib/joinDetails';
+import { formatSeatsLeft } from '@/lib/seatLabels';
 import { useUnsyncedScanCount } from '@/stores/scanQueue';
 import { useIsLargeText } from '@/theme/fontScale';
 
@@ -42,7 +36,9 @@ export function ArrivalSummary({
   const isLargeText = useIsLargeText();
   const queuedCount = useUnsyncedScanCount();
   const closedWindow = phase === 'open' ? null : describeClosedWindow(event, timeZone);
-  const seatsText = event.seatsLeft === 1 ? '1 seat left' : `${event.seatsLeft} seats left`;
+  const seatHolderCount = countSeatHolders(counts);
+  const capacity = seatHolderCount + event.seatsLeft;
+  const isUpcoming = phase === 'upcoming';
 
   return (
     <Card className="gap-3">
@@ -50,13 +46,19 @@ export function ArrivalSummary({
         {event.title}
       </Text>
       <View className={isLargeText ? 'gap-3' : 'flex-row items-center gap-4'}>
-        <ProgressRing value={counts.checked_in} max={countSeatHolders(counts)} label="Arrivals" />
+        {isUpcoming ? (
+          <ProgressRing value={seatHolderCount} max={capacity} label="Seats taken" />
+        ) : (
+          <ProgressRing value={counts.checked_in} max={seatHolderCount} label="Arrivals" />
+        )}
         <View className="shrink gap-0.5">
-          <Text variant="heading">{describeArrivals(counts)}</Text>
+          <Text variant="heading">
+            {isUpcoming ? `${seatHolderCount} of ${capacity} registered` : describeArrivals(counts)}
+          </Text>
           <Text variant="supporting" tone="secondary">
             {closedWindow
               ? `${closedWindow.title}. ${closedWindow.detail}`
-              : joinDetails(`${counts.registered} still to come`, seatsText)}
+              : joinDetails(`${counts.registered} still to come`, formatSeatsLeft(event.seatsLeft))}
           </Text>
           {queuedCount > 0 && (
             <Text variant="supporting" weight="semibold" tone="warning">
@@ -72,7 +74,7 @@ export function ArrivalSummary({
               label="Scan tickets"
               icon={QrCodeIcon}
               size="medium"
-              onPress={() => navigation.navigate('Scanner', { eventId: event.id })}
+              onPress={() => navigation.navigate('Scanner', { eventId: event.id }, { pop: true })}
             />
           )}
           <Button

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { AttendeeRoster } from '@/api/rosters';
-import type { Attendee, RegistrationStatus } from '@/components/checkin/attendance';
 import { AttendeeList } from '@/components/checkin/AttendeeList';
 import { NoAttendeesState } from '@/components/checkin/NoAttendeesState';
 import type { Attendance } from '@/components/checkin/useAttendance';
 import { useCheckinPhase } from '@/components/checkin/useCheckinPhase';
 import { SearchField } from '@/components/inputs/SearchField';
+import type { Attendee, RegistrationStatus } from '@/lib/checkin/attendance';
 
 import { ArrivalSummary } from './ArrivalSummary';
 import { AttendeeSheet } from './AttendeeSheet';
@@ -22,6 +22,9 @@ interface AttendeeBrowserProps {
   roster: AttendeeRoster;
   statusFilter: RegistrationStatus | null;
   onStatusFilterChange: (status: RegistrationStatus | null) => void;
+  /** Null outside a search. */
+  searchQuery: string | null;
+  onSearchQueryChange: (searchQuery: string) => void;
 }
 
 export function AttendeeBrowser({
@@ -29,47 +32,65 @@ export function AttendeeBrowser({
   roster: { event, conflicts },
   statusFilter,
   onStatusFilterChange,
+  searchQuery,
+  onSearchQueryChange,
 }: AttendeeBrowserProps): ReactElement {
   const { attendees, counts, findAttendee, rosterQuery } = attendance;
   const phase = useCheckinPhase(event);
   const { checkIn, undoCheckin } = useManualCheckin(event.id);
-  const [searchQuery, setSearchQuery] = useState('');
   const [openSheet, setOpenSheet] = useState<'attendee' | 'walkIn' | null>(null);
   const [selectedId, setSelectedId] = useState('');
 
+  const isSearching = searchQuery !== null;
   const onCheckIn = phase === 'open' || phase === 'closed' ? checkIn : undefined;
   const attendeesWithStatus = statusFilter
     ? attendees.filter(({ status }) => status === statusFilter)
     : attendees;
 
   function selectAttendee({ id }: Attendee): void {
+    Keyboard.dismiss();
     setSelectedId(id);
     setOpenSheet('attendee');
   }
 
+  // Otherwise the opposite action takes the button's position, and a double tap would run both.
+  function closeSheetAfter(action: (attendee: Attendee) => void): (attendee: Attendee) => void {
+    return (attendee) => {
+      action(attendee);
+      setOpenSheet(null);
+    };
+  }
+
   function clearFilters(): void {
-    setSearchQuery('');
+    if (isSearching) onSearchQueryChange('');
     onStatusFilterChange(null);
   }
 
   const header = (
     <View className="gap-3 pb-2">
       {/* Hidden during a search, so that the matches stay above the keyboard. */}
-      <View className={searchQuery === '' ? 'gap-3' : 'hidden'}>
-        <ArrivalSummary
-          event={event}
-          counts={counts}
-          phase={phase}
-          onAddWalkIn={() => setOpenSheet('walkIn')}
-        />
-        <ConflictNotice attendance={attendance} conflicts={conflicts} />
-        {event.certificateType === 'completion' && (
-          <MarkAllCompleteButton attendance={attendance} />
-        )}
-      </View>
+      {!isSearching && (
+        <>
+          <ArrivalSummary
+            event={event}
+            counts={counts}
+            phase={phase}
+            onAddWalkIn={() => setOpenSheet('walkIn')}
+          />
+          <ConflictNotice attendance={attendance} conflicts={conflicts} />
+          {event.certificateType === 'completion' && (
+            <MarkAllCompleteButton attendance={attendance} />
+          )}
+        </>
+      )}
       {attendees.length > 0 && (
         <View className="gap-2">
-          <SearchField label="Search attendees" value={searchQuery} onChangeText={setSearchQuery} />
+          <SearchField
+            label="Search attendees"
+            value={searchQuery ?? ''}
+            onFocus={() => onSearchQueryChange(searchQuery ?? '')}
+            onChangeText={onSearchQueryChange}
+          />
           <StatusFilters counts={counts} value={statusFilter} onChange={onStatusFilterChange} />
         </View>
       )}
@@ -99,8 +120,8 @@ export function AttendeeBrowser({
         attendee={findAttendee(selectedId)}
         isOpen={openSheet === 'attendee'}
         onClose={() => setOpenSheet(null)}
-        onCheckIn={onCheckIn}
-        onUndoCheckin={undoCheckin}
+        onCheckIn={onCheckIn && closeSheetAfter(onCheckIn)}
+        onUndoCheckin={closeSheetAfter(undoCheckin)}
       />
       <WalkInSheet
         eventId={event.id}

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { useTimeZone } from '@/api/useTimeZone';
 import { Button } from '@/components/buttons/Button';
-import { isExpected, type Attendee, type RosterEvent } from '@/components/checkin/attendance';
 import { AttendeeStatusPill } from '@/components/checkin/AttendeeStatusPill';
 import { describeIdentity, listSessions } from '@/components/checkin/checkinText';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
 import { Sheet } from '@/components/layout/Sheet';
+import { isExpected, type Attendee, type RosterEvent } from '@/lib/checkin/attendance';
 import { formatDayAndTime, formatTime } from '@/lib/schoolTime';
 
 import { CompletionSwitch } from './CompletionSwitch';
@@ -61,7 +61,7 @@ export function AttendeeSheet({
       >
         <ListRow title="Status" detail={<AttendeeStatusPill status={attendee.status} />} />
         {isCheckedIn && attendee.checkedInAt ? (
-          <ListRow title="Checked in" detail={formatDayAndTime(attendee.checkedInAt, timeZone)} />
+          <ListRow title="Arrived" detail={formatDayAndTime(attendee.checkedInAt, timeZone)} />
         ) : null}
         {listSessions(attendee, event).map((session) => (
           <ListRow

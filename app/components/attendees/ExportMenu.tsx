@@ -4,16 +4,15 @@ import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useShareCsvMutation } from '@/api/attendees';
 import { getErrorMessage } from '@/api/errorMessages';
-import { useShareFileMutation } from '@/api/files';
-import { syncScanQueue } from '@/api/scanSync';
 import { IconButton } from '@/components/buttons/IconButton';
-import type { RegistrationStatus, RosterEvent } from '@/components/checkin/attendance';
 import { describeStatus } from '@/components/checkin/AttendeeStatusPill';
 import { Spinner } from '@/components/feedback/Spinner';
 import { useToast } from '@/components/feedback/useToast';
 import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
 import { PrintoutSheet } from '@/components/printouts/PrintoutSheet';
+import type { RegistrationStatus, RosterEvent } from '@/lib/checkin/attendance';
 
 interface ExportMenuProps {
   event: RosterEvent;
@@ -22,23 +21,12 @@ interface ExportMenuProps {
 
 export function ExportMenu({ event, statusFilter }: ExportMenuProps): ReactElement {
   const showToast = useToast();
-  const shareFile = useShareFileMutation();
+  const { mutate: shareCsv, isPending: isExporting } = useShareCsvMutation(event);
   const [isOpen, setIsOpen] = useState(false);
   const [isPrintoutSheetOpen, setIsPrintoutSheetOpen] = useState(false);
-  const [isExporting, setIsExporting] = useState(false);
 
   function exportCsv(): void {
-    const file = {
-      path: `/events/${event.id}/attendees.csv${statusFilter ? `?status=${statusFilter}` : ''}`,
-      fileName: `${event.title} attendees.csv`,
-      mimeType: 'text/csv',
-    };
-    setIsExporting(true);
-    // The file should include this phone's queued check-ins.
-    syncScanQueue()
-      .then(() => shareFile.mutateAsync(file))
-      .catch((error) => showToast(getErrorMessage(error), 'danger'))
-      .finally(() => setIsExporting(false));
+    shareCsv(statusFilter, { onError: (error) => showToast(getErrorMessage(error), 'danger') });
   }
 
   const actions: SheetAction[] = [

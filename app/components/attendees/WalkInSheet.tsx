@@ -4,7 +4,6 @@ import { useWalkInCandidatesQuery, useWalkInMutation, type WalkInCandidate } fro
 import { getErrorMessage } from '@/api/errorMessages';
 import { Button } from '@/components/buttons/Button';
 import { AttendeeStatusPill } from '@/components/checkin/AttendeeStatusPill';
-import { joinDetails } from '@/components/checkin/checkinText';
 import { NoAttendeesState } from '@/components/checkin/NoAttendeesState';
 import { Notice } from '@/components/feedback/Notice';
 import { Spinner } from '@/components/feedback/Spinner';
@@ -14,6 +13,7 @@ import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
 import { Sheet } from '@/components/layout/Sheet';
 import { useDeviceServices } from '@/device';
+import { joinDetails } from '@/lib/joinDetails';
 import { ROLE_LABELS } from '@/lib/roleLabels';
 
 import { WALK_IN_ERROR_MESSAGES } from './walkInErrors';
@@ -48,6 +48,7 @@ function WalkInSearch({ eventId, initialQuery, onClose }: WalkInSheetProps): Rea
   function renderCandidate(candidate: WalkInCandidate): ReactElement {
     const identity = joinDetails(ROLE_LABELS[candidate.role], candidate.email?.split('@')[0]);
     const isCheckedIn = candidate.registrationStatus === 'checked_in';
+    const actionLabel = candidate.registrationStatus === 'registered' ? 'Check in' : 'Add';
     return (
       <ListRow
         key={candidate.id}
@@ -57,8 +58,8 @@ function WalkInSearch({ eventId, initialQuery, onClose }: WalkInSheetProps): Rea
         action={
           !isCheckedIn && (
             <Button
-              label="Add"
-              accessibilityLabel={`Add ${candidate.name}, ${identity}`}
+              label={actionLabel}
+              accessibilityLabel={`${actionLabel} ${candidate.name}, ${identity}`}
               variant="tinted"
               size="small"
               isLoading={mutation.isPending && mutation.variables === candidate.id}

@@ -1,8 +1,8 @@
-import type { Attendee } from '@/components/checkin/attendance';
 import { SAVE_FAILED_MESSAGE } from '@/components/checkin/checkinText';
 import { useScanRecorder } from '@/components/checkin/useScanRecorder';
 import { useToast } from '@/components/feedback/useToast';
 import { useDeviceServices } from '@/device';
+import type { Attendee } from '@/lib/checkin/attendance';
 
 export interface ManualCheckin {
   checkIn: (attendee: Attendee) => void;
@@ -17,7 +17,8 @@ export function useManualCheckin(eventId: string): ManualCheckin {
 
   function recordCorrection(attendee: Attendee, isUndo: boolean): void {
     recordScan(attendee, { isUndo, isCorrection: true }).then(
-      () => {
+      (scan) => {
+        if (!scan) return;
         playHaptic(isUndo ? 'selection' : 'success');
         showToast(
           isUndo ? `Check-in undone for ${attendee.name}` : `${attendee.name} is checked in`,

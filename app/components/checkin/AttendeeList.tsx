@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/buttons/Button';
 import { DataList } from '@/components/layout/DataList';
 import { ListGroupItem } from '@/components/layout/ListGroup';
+import { searchAttendees, type Attendee } from '@/lib/checkin/attendance';
 
-import { searchAttendees, type Attendee } from './attendance';
 import { AttendeeRow } from './AttendeeRow';
 
 // About what fits above the keyboard. Drawing rows, not matching them, is what a keystroke costs.
@@ -12,10 +13,11 @@ const TOP_MATCH_COUNT = 6;
 
 interface AttendeeListProps {
   attendees: Attendee[];
-  searchQuery: string;
-  /** Shows only the first rows before anything is typed, too. */
-  isLookup?: boolean;
+  /** Null lists everyone. A search, even an empty one, lists its first matches. */
+  searchQuery: string | null;
   header?: ReactElement;
+  /** Follows the last match. */
+  footer?: ReactElement;
   emptyState: ReactElement;
   onRefresh: () => Promise<unknown>;
   onCheckIn?: (attendee: Attendee) => void;
@@ -25,20 +27,28 @@ interface AttendeeListProps {
 export function AttendeeList({
   attendees,
   searchQuery,
-  isLookup = false,
   header,
+  footer,
   emptyState,
   onRefresh,
   onCheckIn,
   onPress,
 }: AttendeeListProps): ReactElement {
   const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
-  const isCollapsed = (isLookup || searchQuery !== '') && searchQuery !== expandedQuery;
-  const matches = searchAttendees(attendees, searchQuery);
+  const listRef = useRef<FlashListRef<Attendee>>(null);
+  const isSearching = searchQuery !== null;
+  const isCollapsed = isSearching && searchQuery !== expandedQuery;
+  const matches = searchAttendees(attendees, searchQuery ?? '');
   const rows = isCollapsed ? matches.slice(0, TOP_MATCH_COUNT) : matches;
+
+  // The header shrinks when a search starts, which would scroll its field out of view.
+  useEffect(() => {
+    if (isSearching) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isSearching]);
 
   return (
     <DataList
+      ref={listRef}
       data={rows}
       keyExtractor={(attendee) => attendee.id}
       renderItem={({ item, index }) => (
@@ -56,6 +66,8 @@ export function AttendeeList({
             size="medium"
             onPress={() => setExpandedQuery(searchQuery)}
           />
+        ) : rows.length > 0 ? (
+          footer
         ) : null
       }
       ListEmptyComponent={emptyState}

@@ -5,11 +5,12 @@ import { Button } from '@/components/buttons/Button';
 import { Avatar } from '@/components/layout/Avatar';
 import { ListRow } from '@/components/layout/ListRow';
 import { Text } from '@/components/text/Text';
+import { isExpected, type Attendee } from '@/lib/checkin/attendance';
+import { joinDetails } from '@/lib/joinDetails';
 import { useIsLargeText } from '@/theme/fontScale';
 
-import { isExpected, type Attendee } from './attendance';
 import { AttendeeStatusPill, describeStatus } from './AttendeeStatusPill';
-import { describeIdentity, joinDetails } from './checkinText';
+import { describeIdentity } from './checkinText';
 
 interface AttendeeRowProps {
   attendee: Attendee;

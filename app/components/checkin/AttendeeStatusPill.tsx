@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StatusPill, type StatusPillProps } from '@/components/feedback/StatusPill';
-
-import type { RegistrationStatus } from './attendance';
+import type { RegistrationStatus } from '@/lib/checkin/attendance';
 
 const PILLS: Record<RegistrationStatus, StatusPillProps> = {
   registered: { label: 'Registered', tone: 'primary' },

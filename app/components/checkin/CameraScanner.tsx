@@ -1,19 +1,17 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
-import { FlashlightIcon } from 'phosphor-react-native/src/icons/Flashlight';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/buttons/Button';
-import { IconButton } from '@/components/buttons/IconButton';
-import { StackHeader } from '@/components/layout/StackHeader';
 import { useDeviceServices } from '@/device';
 import { useIsLargeText } from '@/theme/fontScale';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
+import { ScannerHeader } from './ScannerHeader';
 import { ScannerHint } from './ScannerHint';
 import { ScannerStatus } from './ScannerStatus';
 import { ScanResultCard } from './ScanResultCard';
@@ -25,6 +23,8 @@ interface CameraScannerProps {
   attendance: Attendance;
   scanner: Scanner;
   isCameraPermitted: boolean;
+  isTorchOn: boolean;
+  onToggleTorch: () => void;
   onCameraError: () => void;
   onOpenLookup: () => void;
 }
@@ -33,15 +33,15 @@ export function CameraScanner({
   attendance,
   scanner,
   isCameraPermitted,
+  isTorchOn,
+  onToggleTorch,
   onCameraError,
   onOpenLookup,
 }: CameraScannerProps): ReactElement {
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const { CameraView } = useDeviceServices();
-  const [isTorchOn, setIsTorchOn] = useState(false);
   const { result } = scanner;
   const event = attendance.rosterQuery.data?.event;
 
@@ -57,18 +57,10 @@ export function CameraScanner({
           />
         )}
         <View className="bg-background" style={{ paddingTop: insets.top }}>
-          <StackHeader
-            title="Check-in"
-            onBack={navigation.goBack}
-            actions={
-              <IconButton
-                icon={FlashlightIcon}
-                label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-                variant={isTorchOn ? 'primary' : 'plain'}
-                isFilled={isTorchOn}
-                onPress={() => setIsTorchOn(!isTorchOn)}
-              />
-            }
+          <ScannerHeader
+            eventId={attendance.eventId}
+            isTorchOn={isTorchOn}
+            onToggleTorch={onToggleTorch}
           />
           <ScannerStatus attendance={attendance} />
         </View>

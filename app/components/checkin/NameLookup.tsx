@@ -10,8 +10,8 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { SearchField } from '@/components/inputs/SearchField';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
+import type { Attendee } from '@/lib/checkin/attendance';
 
-import type { Attendee } from './attendance';
 import { AttendeeList } from './AttendeeList';
 import { NoAttendeesState } from './NoAttendeesState';
 import { ScannerStatus } from './ScannerStatus';
@@ -37,6 +37,7 @@ export function NameLookup({
   const [isWalkInOpen, setIsWalkInOpen] = useState(false);
   const { eventId, rosterQuery, attendees } = attendance;
   const { result, checkInByName, undoCheckin } = scanner;
+  const walkInAction = { label: 'Add walk-in', onPress: () => setIsWalkInOpen(true) };
 
   function checkIn(attendee: Attendee): void {
     checkInByName(attendee);
@@ -84,13 +85,10 @@ export function NameLookup({
               key={result?.id}
               attendees={attendees}
               searchQuery={searchQuery}
-              isLookup
               header={cameraNotice && searchQuery === '' ? header : undefined}
+              footer={<Button {...walkInAction} variant="text" size="medium" />}
               emptyState={
-                <NoAttendeesState
-                  isFiltered={searchQuery !== ''}
-                  action={{ label: 'Add walk-in', onPress: () => setIsWalkInOpen(true) }}
-                />
+                <NoAttendeesState isFiltered={searchQuery !== ''} action={walkInAction} />
               }
               onRefresh={rosterQuery.refetch}
               onCheckIn={checkIn}

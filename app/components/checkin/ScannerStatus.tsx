@@ -8,10 +8,11 @@ import { useIsOnline } from '@/api/online';
 import { useTimeZone } from '@/api/useTimeZone';
 import { IconText } from '@/components/text/IconText';
 import { Text } from '@/components/text/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatDayAndTime, formatTime, getRelativeDayName } from '@/lib/schoolTime';
 import { useUnsyncedScanCount, useScanQueueStore } from '@/stores/scanQueue';
 
-import { describeArrivals, joinDetails } from './checkinText';
+import { describeArrivals } from './checkinText';
 import { ScannerPill } from './ScannerPill';
 import type { Attendance } from './useAttendance';
 

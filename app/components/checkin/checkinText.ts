@@ -1,10 +1,15 @@
+import {
+  countSeatHolders,
+  type Attendee,
+  type RosterEvent,
+  type StatusCounts,
+} from '@/lib/checkin/attendance';
 import { getCheckinOpeningMs, getCheckinPhase } from '@/lib/checkin/checkinWindow';
+import type { ScanResult } from '@/lib/checkin/scanResult';
+import { joinDetails } from '@/lib/joinDetails';
 import { ROLE_LABELS } from '@/lib/roleLabels';
 import { formatDay, formatTime, getRelativeDayName } from '@/lib/schoolTime';
 import { getServerTimeMs } from '@/stores/serverClock';
-
-import { countSeatHolders, type Attendee, type RosterEvent, type StatusCounts } from './attendance';
-import type { ScanResult } from './scanResult';
 
 export interface ResultText {
   title: string;
@@ -13,10 +18,6 @@ export interface ResultText {
 }
 
 export const SAVE_FAILED_MESSAGE = 'This phone couldn’t save it. Free some storage and try again.';
-
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function describeArrivals(counts: StatusCounts): string {
   return `${counts.checked_in} of ${countSeatHolders(counts)} arrived`;

@@ -5,8 +5,7 @@ import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 
 import type { IconComponent } from '@/components/icons/Icon';
 import type { HapticIntent } from '@/device';
-
-import type { ScanResultKind } from './scanResult';
+import type { ScanResultKind } from '@/lib/checkin/scanResult';
 
 interface ResultAppearance {
   className: string;

@@ -6,8 +6,6 @@ import { useCurrentUser } from '@/api/currentUser';
 import { useRosterQuery, type AttendeeRoster } from '@/api/rosters';
 import { syncScanQueue } from '@/api/scanSync';
 import { useRefetchOnFocus } from '@/components/navigation/useRefetchOnFocus';
-import { useScanQueueStore } from '@/stores/scanQueue';
-
 import {
   applyLocalScans,
   countByStatus,
@@ -15,7 +13,8 @@ import {
   mergeAttendees,
   type Attendee,
   type StatusCounts,
-} from './attendance';
+} from '@/lib/checkin/attendance';
+import { useScanQueueStore } from '@/stores/scanQueue';
 
 export interface Attendance {
   eventId: string;

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { CameraNotice } from '@/components/checkin/CameraNotice';
@@ -6,6 +6,7 @@ import { CameraScanner } from '@/components/checkin/CameraScanner';
 import { NameLookup } from '@/components/checkin/NameLookup';
 import { useAttendance } from '@/components/checkin/useAttendance';
 import { useScanner } from '@/components/checkin/useScanner';
+import { useSystemBack } from '@/components/navigation/useSystemBack';
 import { useDeviceServices, usePermission } from '@/device';
 
 export function ScannerScreen({ route }: StaticScreenProps<{ eventId: string }>): ReactElement {
@@ -15,13 +16,14 @@ export function ScannerScreen({ route }: StaticScreenProps<{ eventId: string }>)
   const { status, requestPermission } = usePermission(useDeviceServices().camera);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isLookupOpen, setIsLookupOpen] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const closeLookup = (): void => setIsLookupOpen(false);
 
   useEffect(() => {
     if (status === 'undetermined') void requestPermission();
   }, [status, requestPermission]);
 
-  // The system's back gesture returns from the lookup to the camera.
-  usePreventRemove(isLookupOpen, () => setIsLookupOpen(false));
+  useSystemBack(isLookupOpen ? closeLookup : null);
 
   function retryCamera(): void {
     setHasCameraFailed(false);
@@ -38,7 +40,7 @@ export function ScannerScreen({ route }: StaticScreenProps<{ eventId: string }>)
         cameraNotice={
           cameraProblem && <CameraNotice problem={cameraProblem} onRetry={retryCamera} />
         }
-        onClose={isLookupOpen ? () => setIsLookupOpen(false) : navigation.goBack}
+        onClose={isLookupOpen ? closeLookup : navigation.goBack}
       />
     );
   }
@@ -47,6 +49,8 @@ export function ScannerScreen({ route }: StaticScreenProps<{ eventId: string }>)
       attendance={attendance}
       scanner={scanner}
       isCameraPermitted={status === 'granted'}
+      isTorchOn={isTorchOn}
+      onToggleTorch={() => setIsTorchOn(!isTorchOn)}
       onCameraError={() => setHasCameraFailed(true)}
       onOpenLookup={() => setIsLookupOpen(true)}
     />
