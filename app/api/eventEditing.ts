@@ -1,7 +1,7 @@
 import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useDeviceServices } from '@/device';
-import type { DateKey } from '@/lib/schoolTime';
+import { getDateKey, type DateKey } from '@/lib/schoolTime';
 import { deleteEditorDraft } from '@/stores/editorDrafts';
 
 import { hasErrorCode } from './ApiError';
@@ -10,8 +10,9 @@ import type { EventDetail } from './events';
 import { createUploadOptions } from './files';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { saveEvent, type SaveRequest, type SaveResult } from './saveEvent';
+import { INITIAL_VERSION, saveEvent, type SaveRequest, type SaveResult } from './saveEvent';
 import type { Schemas } from './types';
+import { useTimeZone } from './useTimeZone';
 
 type Mutation<Result, Variables> = UseMutationResult<Result, Error, Variables>;
 
@@ -22,7 +23,8 @@ interface SeriesRequest {
 
 /** Also runs after an error, because a request that timed out may have been applied. */
 function invalidateEventQueries(): void {
-  for (const queryKey of [queryKeys.events, queryKeys.registrations, queryKeys.channels]) {
+  const { events, registrations, channels, attendeeRosters } = queryKeys;
+  for (const queryKey of [events, registrations, channels, attendeeRosters]) {
     void queryClient.invalidateQueries({ queryKey });
   }
 }
@@ -69,9 +71,17 @@ export function useDeleteDraftMutation(eventId: string): Mutation<void, void> {
 export function useDuplicateEventMutation(
   eventId: string,
 ): Mutation<EventDetail, Schemas['EventDuplication']> {
-  return useEventMutation((body) =>
-    api.post('/events/{event_id}/duplicate', { params: createParams(eventId), body }),
-  );
+  const timeZone = useTimeZone();
+  return useEventMutation(async (body) => {
+    const createCopy = (): Promise<EventDetail> =>
+      api.post('/events/{event_id}/duplicate', { params: createParams(eventId), body });
+    const copy = await createCopy();
+    // A retry returns the first attempt's copy, and the user may have chosen another date since.
+    const hasOtherDate = copy.startAt && getDateKey(copy.startAt, timeZone) !== body.date;
+    if (!hasOtherDate || copy.version > INITIAL_VERSION) return copy;
+    await api.delete('/events/{event_id}', { params: createParams(copy.id) });
+    return createCopy();
+  });
 }
 
 /** Publishing includes `event` itself when it is a draft. */

@@ -1,11 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { EventDetail } from '@/api/events';
+import { queryClient } from '@/api/queryClient';
+import { getRosterKey } from '@/api/rosters';
 import { EventEditorScreen } from '@/screens/organize/EventEditorScreen';
 import { endSession } from '@/stores/auth';
 import { findNewEventDraft, useEditorDraftsStore } from '@/stores/editorDrafts';
 import { buildCategory, buildEvent, buildVenue, NOW } from '@test/factories/events';
 import { buildPage } from '@test/factories/pages';
+import { buildRoster } from '@test/factories/rosters';
 import { buildSchool, buildStaffUser } from '@test/factories/users';
 import { buildPickedFile } from '@test/fakes/device';
 import { fakeApi, terminateApp } from '@test/support/environment';
@@ -68,6 +71,18 @@ test('saving sends only the changed field, with the version', async () => {
   });
 });
 
+test('saving marks the cached roster as stale, since it holds the check-in window', async () => {
+  fakeApi.respond('patch', '/events/{event_id}', buildEvent({ version: 2 }));
+  await renderEditor(buildEvent());
+  queryClient.setQueryData(getRosterKey('event-1'), buildRoster());
+  enterTitle('Grand Final');
+
+  pressButtons('Save changes');
+
+  await screen.findByText('Changes saved');
+  expect(queryClient.getQueryState(getRosterKey('event-1'))?.isInvalidated).toBe(true);
+});
+
 test('saving without a change sends nothing', async () => {
   const { onGoBack } = await renderEditor(buildEvent());
 
@@ -96,6 +111,26 @@ test('a conflict with its own unanswered save counts as saved', async () => {
   pressButtons('Save changes');
 
   expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
+});
+
+test('undoing a change whose save got no response restores the old value', async () => {
+  const event = buildEvent();
+  await renderEditor(event);
+  enterTitle('Grand Final');
+  fakeApi.disconnect('patch', '/events/{event_id}');
+  fakeApi.respond('get', '/events/{event_id}', buildEvent({ version: 2, title: 'Grand Final' }));
+  pressButtons('Save changes');
+  await screen.findByText('Not saved');
+  fakeApi.respond('patch', '/events/{event_id}', buildEvent({ version: 3 }));
+  enterTitle(event.title);
+
+  pressButtons('Save changes');
+
+  await screen.findByText('Changes saved');
+  expect(fakeApi.getRequests('patch', '/events/{event_id}').at(-1)?.body).toEqual({
+    title: event.title,
+    version: 2,
+  });
 });
 
 test('a refused audience change names the role', async () => {

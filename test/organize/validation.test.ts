@@ -13,6 +13,12 @@ test('a draft with only a title is valid', () => {
   expect(hasErrors(findInvalidFields({ ...EMPTY_EVENT_FORM, title: 'Fair' }, 0))).toBe(false);
 });
 
+test('a date without a session is refused, because saving would drop it', () => {
+  expect(findInvalidFields(buildEventForm({ sessions: [] }), 0).sessions).toBe(
+    'Add a session to set the time on this date.',
+  );
+});
+
 test('a title is measured in code points', () => {
   expect(findInvalidFields(buildEventForm({ title: '🎉'.repeat(120) }), 0).title).toBeUndefined();
 });

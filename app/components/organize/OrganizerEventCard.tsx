@@ -14,6 +14,7 @@ import { Icon } from '@/components/icons/Icon';
 import { Card } from '@/components/layout/Card';
 import { DateTile } from '@/components/layout/DateTile';
 import { Text } from '@/components/text/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import { getEventPhase, type EventPhase } from '@/lib/organize/eventPhase';
 import { formatDayAndTime, getDateKey, getZoneLabel } from '@/lib/schoolTime';
 import { formatSeatsLeft } from '@/lib/seatLabels';
@@ -90,13 +91,11 @@ export function OrganizerEventCard({ event, onOpenSheet }: OrganizerEventCardPro
             <StatusPill {...PILLS_BY_PHASE[phase]} />
             <Text variant="cardTitle">{title}</Text>
             <Text variant="supporting" tone="secondary">
-              {[
+              {joinDetails(
                 timeText,
                 venue?.name,
                 phase === 'ended' && `${event.takenSeatCount}\u00a0registered`,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
+              )}
             </Text>
           </View>
         </Touchable>

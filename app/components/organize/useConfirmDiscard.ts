@@ -1,8 +1,8 @@
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { deleteEditorDraft } from '@/stores/editorDrafts';
 
-/** Returns a function that asks before deleting an event's unsaved input. */
-export function useConfirmDiscard(): (eventId: string) => Promise<void> {
+/** Returns a function that asks before deleting an event's unsaved input, and resolves to the answer. */
+export function useConfirmDiscard(): (eventId: string) => Promise<boolean> {
   const confirm = useConfirm();
   return async (eventId) => {
     const isConfirmed = await confirm({
@@ -13,5 +13,6 @@ export function useConfirmDiscard(): (eventId: string) => Promise<void> {
       isDestructive: true,
     });
     if (isConfirmed) deleteEditorDraft(eventId);
+    return isConfirmed;
   };
 }

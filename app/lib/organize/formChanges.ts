@@ -1,4 +1,5 @@
 import type { EventField, EventForm, SessionForm } from './eventForm';
+import { groupSessions } from './sessions';
 import { EVENT_FIELDS } from './steps';
 
 function serializeSession(session: SessionForm): string {
@@ -44,6 +45,23 @@ function mergeSessions(
     ({ id }) => !editedIds.has(id) && (localIds.has(id) || !baseContentById.has(id)),
   );
   return [...keptRemoteSessions, ...localEdits];
+}
+
+/** Gives the sessions of `form` that saving `sent` created the IDs that they have in `saved`. */
+export function adoptSessionIds(form: EventForm, sent: EventForm, saved: EventForm): EventForm {
+  const sentIds = new Set(sent.sessions.map(({ id }) => id));
+  const createdSessions = saved.sessions.filter(({ id }) => !sentIds.has(id));
+  const createdByContent = groupSessions(createdSessions, serializeSession);
+  const savedIdsByKey = new Map(
+    sent.sessions
+      .filter(({ isSaved }) => !isSaved)
+      .map((session) => [session.id, createdByContent.get(serializeSession(session))?.pop()?.id]),
+  );
+  const sessions = form.sessions.map((session) => {
+    const id = savedIdsByKey.get(session.id);
+    return id ? { ...session, id, isSaved: true } : session;
+  });
+  return { ...form, sessions };
 }
 
 /** Applies the changes from `base` to `local` on top of `remote`. Where both differ, `local` wins. */

@@ -66,17 +66,21 @@ export function isAtOrAfter(time: WallTime | null, limit: WallTime | null): bool
   return time !== null && limit !== null && getSortKey(time) >= getSortKey(limit);
 }
 
+function validateSessionCount({ date, sessions }: EventForm): string | undefined {
+  const { maxSessionCount } = EVENT_LIMITS;
+  // The server stores the date only in the sessions' times, so saving would drop it.
+  if (date && sessions.length === 0) return 'Add a session to set the time on this date.';
+  if (sessions.length <= maxSessionCount) return undefined;
+  return `An event can have at most ${maxSessionCount} sessions.`;
+}
+
 /** Returns the errors that stop even a draft from being saved. */
 export function findInvalidFields(form: EventForm, takenSeatCount: number): FormErrors<EventForm> {
-  const { maxSessionCount } = EVENT_LIMITS;
   return {
     title: validateLength(form.title, EVENT_LIMITS.titleLength),
     description: validateLength(form.description, EVENT_LIMITS.descriptionLength),
     date: form.sessions.length > 0 && !form.date ? 'Choose a date.' : undefined,
-    sessions:
-      form.sessions.length > maxSessionCount
-        ? `An event can have at most ${maxSessionCount} sessions.`
-        : undefined,
+    sessions: validateSessionCount(form),
     capacity: validateOptionalCapacity(form.capacity, takenSeatCount),
     registrationOpensAt: isAtOrAfter(form.registrationOpensAt, getEventEnd(form))
       ? 'Registration must open before the event ends.'

@@ -18,7 +18,10 @@ export function EditorNotice({ editor }: { editor: EventEditor }): ReactElement 
   const timeZone = useTimeZone();
   const confirmDiscard = useConfirmDiscard();
   const { draft, event, saveState } = editor;
-  const discardChanges = (): void => void confirmDiscard(draft.eventId);
+
+  async function discardChanges(): Promise<void> {
+    if (await confirmDiscard(draft.eventId)) editor.setStepName('details');
+  }
 
   if (saveState.status === 'failed') {
     const title = saveState.intent === 'publish' ? 'Not published' : 'Not saved';

@@ -1,11 +1,13 @@
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { EventDetail } from '@/api/events';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { useToast } from '@/components/feedback/useToast';
 import { FormScreen } from '@/components/layout/FormScreen';
+import { useSystemBack } from '@/components/navigation/useSystemBack';
 import { Text } from '@/components/text/Text';
 import { useDeviceServices } from '@/device';
 import { getAdjacentStep } from '@/lib/organize/steps';
@@ -19,7 +21,6 @@ import { ExitSheet } from './ExitSheet';
 import { RegistrationStep } from './RegistrationStep';
 import { ReviewStep } from './ReviewStep';
 import { SessionsStep } from './SessionsStep';
-import { useEditorExit } from './useEditorExit';
 import { useEventEditor } from './useEventEditor';
 import { VenueStep } from './VenueStep';
 
@@ -37,6 +38,7 @@ interface EditorWizardProps {
 }
 
 export function EditorWizard({ eventId, loadedEvent }: EditorWizardProps): ReactElement {
+  const navigation = useNavigation();
   const showToast = useToast();
   const { playHaptic } = useDeviceServices();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -73,7 +75,10 @@ export function EditorWizard({ eventId, loadedEvent }: EditorWizardProps): React
     else requestExit();
   }
 
-  useEditorExit(isFinished, previousStepName || isDirty ? goBack : null);
+  useSystemBack(!isFinished && (previousStepName || isDirty) ? goBack : null);
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [draft.stepName]);

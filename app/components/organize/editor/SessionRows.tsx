@@ -5,6 +5,7 @@ import { Button } from '@/components/buttons/Button';
 import { StatusPill } from '@/components/feedback/StatusPill';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatTimeSpan } from '@/lib/organize/clockTime';
 import type { SessionForm } from '@/lib/organize/eventForm';
 import { formatCount } from '@/lib/organize/formatCount';
@@ -21,32 +22,29 @@ export function SessionRows({ sessions, takenSeatCounts, onEdit }: SessionRowsPr
   const { data: venues } = useVenuesQuery();
   const [rowCount, setRowCount] = useState(ROW_PAGE_SIZE);
 
-  function describeSession(session: SessionForm): string {
+  function renderSession(session: SessionForm): ReactElement {
+    const takenSeatCount = takenSeatCounts.get(session.id) ?? 0;
     const venueName = venues?.find(({ id }) => id === session.venueId)?.name;
     const seats = session.capacity.trim() && formatCount(Number(session.capacity), 'seat');
-    return [formatTimeSpan(session), venueName, seats].filter(Boolean).join(' · ');
+    const time = formatTimeSpan(session);
+    // A host's slots share one title, so their times tell them apart.
+    const isSlot = session.hostName.trim() !== '';
+    return (
+      <ListRow
+        key={session.id}
+        title={isSlot ? time : session.title}
+        subtitle={joinDetails(isSlot ? session.title : time, venueName, seats)}
+        detail={
+          takenSeatCount > 0 && <StatusPill label={`${takenSeatCount} booked`} tone="success" />
+        }
+        onPress={() => onEdit(session)}
+      />
+    );
   }
 
   return (
     <>
-      <ListGroup>
-        {sessions.slice(0, rowCount).map((session) => {
-          const takenSeatCount = takenSeatCounts.get(session.id) ?? 0;
-          return (
-            <ListRow
-              key={session.id}
-              title={session.title}
-              subtitle={describeSession(session)}
-              detail={
-                takenSeatCount > 0 && (
-                  <StatusPill label={`${takenSeatCount} booked`} tone="success" />
-                )
-              }
-              onPress={() => onEdit(session)}
-            />
-          );
-        })}
-      </ListGroup>
+      <ListGroup>{sessions.slice(0, rowCount).map(renderSession)}</ListGroup>
       {sessions.length > rowCount && (
         <Button
           label="Show more"

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
-import { hasErrorCode } from '@/api/ApiError';
+import { hasErrorCode, isConnectionError } from '@/api/ApiError';
 import { usePublishEventMutation, useSaveEventMutation } from '@/api/eventEditing';
 import type { EventDetail } from '@/api/events';
 import type { SaveResult } from '@/api/saveEvent';
 import { useTimeZone } from '@/api/useTimeZone';
 import { useConfirm } from '@/components/feedback/useConfirm';
+import type { EventForm } from '@/lib/organize/eventForm';
 import { formatCount } from '@/lib/organize/formatCount';
 import { deleteEditorDraft, type EditorDraft } from '@/stores/editorDrafts';
 
@@ -41,11 +42,21 @@ export function useEditorSave({
   const saveMutation = useSaveEventMutation();
   const publishMutation = usePublishEventMutation(eventId);
   const [saveState, setSaveState] = useState<SaveState>({ status: 'idle' });
+  const [unansweredForms, setUnansweredForms] = useState<EventForm[]>([]);
+
+  function sendRequest(draft: EditorDraft, isSessionRemovalConfirmed?: true): Promise<SaveResult> {
+    const request = { draft, timeZone, isSessionRemovalConfirmed, unansweredForms };
+    return saveMutation.mutateAsync(request, {
+      onError: (error) => {
+        if (isConnectionError(error)) setUnansweredForms((forms) => [...forms, draft.form]);
+      },
+    });
+  }
 
   /** Resolves to `null` if the user decides against removing a booked session. */
   async function sendDraft(draft: EditorDraft): Promise<SaveResult | null> {
     try {
-      return await saveMutation.mutateAsync({ draft, timeZone });
+      return await sendRequest(draft);
     } catch (error) {
       if (!hasErrorCode(error, 'session_removal_unconfirmed')) throw error;
       const people = formatCount(
@@ -61,7 +72,7 @@ export function useEditorSave({
         isDestructive: true,
       });
       if (!isConfirmed) return null;
-      return saveMutation.mutateAsync({ draft, timeZone, isSessionRemovalConfirmed: true });
+      return sendRequest(draft, true);
     }
   }
 
