@@ -1,11 +1,7 @@
+import { hasErrors } from '@/lib/formErrors';
 import { EMPTY_EVENT_FORM } from '@/lib/organize/eventForm';
 import { formatFieldList } from '@/lib/organize/steps';
-import {
-  findInvalidFields,
-  findMissingFields,
-  hasErrors,
-  validateSession,
-} from '@/lib/organize/validation';
+import { findInvalidFields, findMissingFields, validateSession } from '@/lib/organize/validation';
 
 import { buildEventForm, buildSessionForm } from './factories';
 

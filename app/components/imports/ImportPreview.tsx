@@ -7,7 +7,7 @@ import { StatusPill } from '@/components/feedback/StatusPill';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
 import { Text } from '@/components/text/Text';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 import { useIsLargeText } from '@/theme/fontScale';
 import { CONTAINER_TONES, type ContainerTone } from '@/theme/tones';
 

@@ -9,7 +9,7 @@ import { BottomBar } from '@/components/layout/BottomBar';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 
 import type { ImportFormat } from './importFormats';
 import { ImportGuide } from './ImportGuide';

@@ -1,5 +1,5 @@
 import type { Venue } from '@/api/venues';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 
 export function formatVenueCount(venueCount: number): string {
   return formatCount(venueCount, 'venue');

@@ -6,13 +6,13 @@ import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { useToast } from '@/components/feedback/useToast';
 import { FormTextField } from '@/components/inputs/FormTextField';
+import { useSheetForm } from '@/components/inputs/useSheetForm';
 import { Sheet } from '@/components/layout/Sheet';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 import { EVENT_LIMITS } from '@/lib/organize/limits';
 import { validateLength } from '@/lib/organize/validation';
 
 import { getEventErrorMessage } from './eventErrorMessages';
-import { useSheetForm } from './useSheetForm';
 
 interface CancelEventSheetProps {
   event: EventSummary;

@@ -13,7 +13,7 @@ import { Field } from '@/components/inputs/Field';
 import { SwitchRow } from '@/components/inputs/SwitchRow';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { Sheet } from '@/components/layout/Sheet';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 import { WEEKDAYS } from '@/lib/organize/series';
 import { formatTime, getDateKey } from '@/lib/schoolTime';
 import { useCurrentTime } from '@/lib/useCurrentTime';

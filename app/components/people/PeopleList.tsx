@@ -11,7 +11,7 @@ import { RefreshFailureNotice } from '@/components/feedback/RefreshFailureNotice
 import { DataList } from '@/components/layout/DataList';
 import { ListGroupItem } from '@/components/layout/ListGroup';
 import { Text } from '@/components/text/Text';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 
 import { PersonRow } from './PersonRow';
 

@@ -7,7 +7,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { CheckboxRow } from '@/components/inputs/CheckboxRow';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 
 interface SignInSlipsFormProps {
   counts: SignInSlipCounts;

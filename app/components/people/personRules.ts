@@ -1,6 +1,6 @@
 import type { ErrorMessages } from '@/api/errorMessages';
 import type { SchoolUser, UserFields } from '@/api/users';
-import type { FormErrors } from '@/lib/organize/validation';
+import type { FormErrors } from '@/lib/formErrors';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_EMAIL_LENGTH = 254;

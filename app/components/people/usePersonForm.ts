@@ -10,7 +10,7 @@ import {
   type UserFields,
 } from '@/api/users';
 import { useConfirm } from '@/components/feedback/useConfirm';
-import { useSheetForm } from '@/components/organize/useSheetForm';
+import { useSheetForm } from '@/components/inputs/useSheetForm';
 import { ROLE_LABELS } from '@/lib/roleLabels';
 
 import {

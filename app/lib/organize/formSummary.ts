@@ -1,6 +1,7 @@
+import { formatCount } from '../formatCount';
+
 import { formatTimeSpan, mergeTimeSpans } from './clockTime';
 import { AUDIENCE_LABELS, AUDIENCE_ROLES, type EventForm, type WallTime } from './eventForm';
-import { formatCount } from './formatCount';
 import { formatDateKey } from './series';
 
 export function describeAudience({ audienceRoles }: EventForm): string {

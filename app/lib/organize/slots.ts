@@ -1,15 +1,10 @@
+import { hasErrors, type FormErrors } from '../formErrors';
 import { SESSION_BUFFER_MINUTES } from '../sessionClashes';
 
 import { formatClockTime, parseEndTime, parseStartTime, type TimeSpan } from './clockTime';
 import type { SessionForm } from './eventForm';
 import { EVENT_LIMITS } from './limits';
-import {
-  hasErrors,
-  validateEndTime,
-  validateLength,
-  validateWholeNumber,
-  type FormErrors,
-} from './validation';
+import { validateEndTime, validateLength, validateWholeNumber } from './validation';
 
 const SLOT_LENGTH_MINUTES = { min: 1, max: 480 };
 

@@ -1,5 +1,6 @@
+import type { FormErrors } from '../formErrors';
+
 import type { EventField, EventForm } from './eventForm';
-import type { FormErrors } from './validation';
 
 export const STEP_NAMES = ['details', 'venue', 'sessions', 'registration', 'review'] as const;
 

@@ -1,3 +1,6 @@
+import { countCodePoints } from '../codePoints';
+import type { FormErrors } from '../formErrors';
+
 import { mergeTimeSpans, parseEndTime, parseStartTime, type TimeSpan } from './clockTime';
 import {
   getEndWallTime,
@@ -8,14 +11,8 @@ import {
 } from './eventForm';
 import { EVENT_LIMITS, type Range } from './limits';
 
-export type FormErrors<Form> = Partial<Record<keyof Form, string>>;
-
-export function hasErrors(errors: FormErrors<object>): boolean {
-  return Object.values(errors).some(Boolean);
-}
-
 export function validateLength(text: string, { min, max }: Range): string | undefined {
-  const characterCount = Array.from(text.trim()).length;
+  const characterCount = countCodePoints(text.trim());
   if (characterCount > max) return `Use at most ${max} characters.`;
   if (characterCount >= min) return undefined;
   return min === 1 ? 'Fill this in.' : `Use at least ${min} characters.`;

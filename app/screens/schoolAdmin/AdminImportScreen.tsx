@@ -11,7 +11,7 @@ import { useImportFlow } from '@/components/imports/useImportFlow';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 
 function describeResult(result: ImportResult, { nouns }: ImportFormat): string {
   const changes = [

@@ -4,8 +4,8 @@ import { hasFeature, useCurrentUser } from '@/api/currentUser';
 import { useTimeZone } from '@/api/useTimeZone';
 import { TextField } from '@/components/inputs/TextField';
 import { Card } from '@/components/layout/Card';
+import { formatCount } from '@/lib/formatCount';
 import { mergeTimeSpans } from '@/lib/organize/clockTime';
-import { formatCount } from '@/lib/organize/formatCount';
 import { getDateKey } from '@/lib/schoolTime';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
 import { Text } from '@/components/text/Text';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 import {
   describeAudience,
   describeRegistrationWindow,

@@ -8,9 +8,9 @@ import { useConfirm } from '@/components/feedback/useConfirm';
 import { Icon } from '@/components/icons/Icon';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
+import { formatCount } from '@/lib/formatCount';
 import { formatTimeSpan, mergeTimeSpans } from '@/lib/organize/clockTime';
 import type { SessionForm } from '@/lib/organize/eventForm';
-import { formatCount } from '@/lib/organize/formatCount';
 import { groupSessionsByHost } from '@/lib/organize/sessions';
 
 import { SessionRows, type SessionRowsProps } from './SessionRows';

@@ -5,10 +5,10 @@ import { Button } from '@/components/buttons/Button';
 import { StatusPill } from '@/components/feedback/StatusPill';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
+import { formatCount } from '@/lib/formatCount';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatTimeSpan } from '@/lib/organize/clockTime';
 import type { SessionForm } from '@/lib/organize/eventForm';
-import { formatCount } from '@/lib/organize/formatCount';
 
 const ROW_PAGE_SIZE = 20;
 

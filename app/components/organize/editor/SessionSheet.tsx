@@ -5,10 +5,10 @@ import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { FieldRow } from '@/components/inputs/FieldRow';
 import { FormTextField } from '@/components/inputs/FormTextField';
+import { useSheetForm } from '@/components/inputs/useSheetForm';
 import { Sheet } from '@/components/layout/Sheet';
-import { useSheetForm } from '@/components/organize/useSheetForm';
+import { formatCount } from '@/lib/formatCount';
 import type { SessionForm } from '@/lib/organize/eventForm';
-import { formatCount } from '@/lib/organize/formatCount';
 import { validateSession } from '@/lib/organize/validation';
 
 import { TimeSpanFields } from './TimeSpanFields';

@@ -5,12 +5,12 @@ import { Button } from '@/components/buttons/Button';
 import { FieldRow } from '@/components/inputs/FieldRow';
 import { FormTextField } from '@/components/inputs/FormTextField';
 import { SwitchRow } from '@/components/inputs/SwitchRow';
+import { useSheetForm } from '@/components/inputs/useSheetForm';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { Sheet } from '@/components/layout/Sheet';
-import { useSheetForm } from '@/components/organize/useSheetForm';
 import { useDeviceServices } from '@/device';
+import { formatCount } from '@/lib/formatCount';
 import type { SessionForm } from '@/lib/organize/eventForm';
-import { formatCount } from '@/lib/organize/formatCount';
 import {
   DEFAULT_SLOT_PLAN,
   generateSlots,

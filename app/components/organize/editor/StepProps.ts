@@ -1,7 +1,7 @@
 import type { EventDetail } from '@/api/events';
+import type { FormErrors } from '@/lib/formErrors';
 import type { EventForm } from '@/lib/organize/eventForm';
 import type { StepName } from '@/lib/organize/steps';
-import type { FormErrors } from '@/lib/organize/validation';
 
 export interface StepProps {
   eventId: string;

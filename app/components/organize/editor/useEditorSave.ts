@@ -6,8 +6,8 @@ import type { EventDetail } from '@/api/events';
 import type { SaveResult } from '@/api/saveEvent';
 import { useTimeZone } from '@/api/useTimeZone';
 import { useConfirm } from '@/components/feedback/useConfirm';
+import { formatCount } from '@/lib/formatCount';
 import type { EventForm } from '@/lib/organize/eventForm';
-import { formatCount } from '@/lib/organize/formatCount';
 import { deleteEditorDraft, type EditorDraft } from '@/stores/editorDrafts';
 
 export type SaveIntent = 'save' | 'publish';

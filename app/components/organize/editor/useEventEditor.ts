@@ -3,9 +3,10 @@ import { useState } from 'react';
 import type { EventDetail } from '@/api/events';
 import { rebaseDraft } from '@/api/saveEvent';
 import { useTimeZone } from '@/api/useTimeZone';
+import type { FormErrors } from '@/lib/formErrors';
 import type { EventForm } from '@/lib/organize/eventForm';
 import { findStepsWithErrors, getAdjacentStep, type StepName } from '@/lib/organize/steps';
-import { findInvalidFields, findMissingFields, type FormErrors } from '@/lib/organize/validation';
+import { findInvalidFields, findMissingFields } from '@/lib/organize/validation';
 import { storeEditorDraft, type EditorDraft } from '@/stores/editorDrafts';
 
 import { useEditorDraft, type EditorDraftControls } from './useEditorDraft';

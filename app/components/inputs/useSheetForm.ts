@@ -8,7 +8,7 @@ import {
 } from 'react-hook-form';
 
 import { useConfirm } from '@/components/feedback/useConfirm';
-import type { FormErrors } from '@/lib/organize/validation';
+import type { FormErrors } from '@/lib/formErrors';
 
 interface SheetFormOptions<Form> {
   defaultValues: DefaultValues<Form>;
