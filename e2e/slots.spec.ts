@@ -38,7 +38,6 @@ test('the loser of a race for a slot is told and keeps the other choices', async
     getVisibleText(loserPage, /Ana Núñez at 16:00.*other choices are kept/),
   ).toBeVisible();
   await expect(getSlot(loserPage, 'Ben Cole', '16:30')).toBeChecked();
-  await expandHost(loserPage, 'Ana Núñez');
   await expect(getSlot(loserPage, 'Ana Núñez', '16:00, Taken')).toBeDisabled();
   await expect(getSlot(loserPage, 'Ana Núñez', '16:30, Clashes with Ben Cole')).toBeDisabled();
 });
@@ -63,7 +62,7 @@ test('a parent moves one slot and keeps the rest', async ({ createUser, openApp 
   ]);
 });
 
-test('300 slots render one host at a time, found by search', async ({ createUser, openApp }) => {
+test('one of 300 slots is found by searching for its host', async ({ createUser, openApp }) => {
   const admin = await createUser(ADMIN);
   const hostNames = Array.from({ length: 20 }, (_, index) => `Teacher ${index + 10}`);
   const event = await createPublishedEvent(admin, { sessions: buildSlots(admin, hostNames, 15) });

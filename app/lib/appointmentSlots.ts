@@ -17,9 +17,12 @@ export function getHostName(session: EventSession): string {
   return session.hostName ?? session.title;
 }
 
+/** True when a host repeats a session. A speaker's different talks are not alternatives. */
 export function hasAppointmentSlots(sessions: readonly EventSession[]): boolean {
-  const hostNames = sessions.flatMap((session) => session.hostName ?? []);
-  return new Set(hostNames).size < hostNames.length;
+  const slotKeys = sessions
+    .filter(({ hostName }) => hostName !== null)
+    .map(({ hostName, title }) => `${hostName}\n${title}`);
+  return new Set(slotKeys).size < slotKeys.length;
 }
 
 /** Hosts are sorted by name, and their slots by start time. */
@@ -60,6 +63,15 @@ export function toggleSlot(
   return selectedSlots.some(({ id }) => id === slot.id)
     ? selectedSlots.filter(({ id }) => id !== slot.id)
     : [...excludeHost(selectedSlots, slot), slot];
+}
+
+/** Returns the booked slots that `lostSlots` would have replaced. The user still holds them. */
+export function findReplacedSlots(
+  bookedSlots: readonly EventSession[],
+  lostSlots: readonly EventSession[],
+): EventSession[] {
+  const hostNames = lostSlots.map(getHostName);
+  return bookedSlots.filter((slot) => hostNames.includes(getHostName(slot)));
 }
 
 /** `Maths · Room 12 · 9 of 15 free` */

@@ -16,6 +16,14 @@ test('speakers with one session each are not appointment slots', () => {
   expect(hasAppointmentSlots([anaFirst, benFirst])).toBe(false);
 });
 
+test('a speaker’s different talks are not appointment slots', () => {
+  expect(hasAppointmentSlots([anaFirst, { ...anaSecond, title: 'Advanced robotics' }])).toBe(false);
+});
+
+test('a host’s repeated session makes appointment slots', () => {
+  expect(hasAppointmentSlots([anaFirst, anaSecond])).toBe(true);
+});
+
 test('groups by host name, then by time', () => {
   expect(groupSlotsByHost([benFirst, anaSecond, anaFirst])).toEqual([
     { hostName: 'Ana', slots: [anaFirst, anaSecond] },

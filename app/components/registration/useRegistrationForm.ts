@@ -6,6 +6,7 @@ import { useIsOnline } from '@/api/online';
 import { useSaveRegistrationMutation } from '@/api/registrationMutations';
 import { useActiveRegistration, type Registration } from '@/api/registrations';
 import { useDeviceServices } from '@/device';
+import { findReplacedSlots, hasAppointmentSlots } from '@/lib/appointmentSlots';
 import { findOverlappingSessions, sortByStartTime } from '@/lib/sessionClashes';
 
 export interface RegistrationForm {
@@ -27,8 +28,10 @@ export interface RegistrationForm {
   submit: () => void;
 }
 
-function getFullSessionIds(error: unknown): string[] {
-  return hasErrorCode(error, 'session_full') ? (error.details.sessionIds as string[]) : [];
+function findLostSessions({ sessions }: EventDetail, error: unknown): EventSession[] {
+  if (!hasErrorCode(error, 'session_full')) return [];
+  const fullSessionIds = error.details.sessionIds as string[];
+  return sessions.filter(({ id }) => fullSessionIds.includes(id));
 }
 
 /** Registers for `event`, or changes the sessions of the registration that exists on mount. */
@@ -49,12 +52,22 @@ export function useRegistrationForm(event: EventDetail, onChanged: () => void): 
       ? event.sessions
       : sortByStartTime(event.sessions.filter(({ id }) => selectedIds.includes(id)));
   const overlaps = findOverlappingSessions(selectedSessions);
-  const lostIds = getFullSessionIds(mutation.error);
+  const lostSessions = findLostSessions(event, mutation.error);
 
   function selectSessions(sessions: EventSession[]): void {
     if (mutation.isPending) return;
     mutation.reset();
     setDraftIds(sessions.map(({ id }) => id));
+  }
+
+  /** A failed move falls back to the booked slot, which the next save would otherwise release. */
+  function deselectLostSessions(error: Error): void {
+    const lost = findLostSessions(event, error);
+    const kept = selectedSessions.filter((session) => !lost.includes(session));
+    const restored = hasAppointmentSlots(event.sessions)
+      ? findReplacedSlots(registration?.sessions ?? [], lost)
+      : [];
+    setDraftIds([...kept, ...restored].map(({ id }) => id));
   }
 
   function submit(): void {
@@ -68,7 +81,7 @@ export function useRegistrationForm(event: EventDetail, onChanged: () => void): 
         },
         onError: (error) => {
           playHaptic('error');
-          setDraftIds(sessionIds.filter((id) => !getFullSessionIds(error).includes(id)));
+          deselectLostSessions(error);
         },
       },
     );
@@ -81,14 +94,16 @@ export function useRegistrationForm(event: EventDetail, onChanged: () => void): 
     isForWaitlist,
     selectedSessions,
     overlaps,
-    lostSessions: event.sessions.filter(({ id }) => lostIds.includes(id)),
+    lostSessions,
     error: mutation.error,
     hasUnsavedChanges: [...selectedIds].sort().join() !== [...savedIds].sort().join(),
     isSubmitting: mutation.isPending,
     canSubmit: isOnline && selectedSessions.length > 0 && overlaps.length === 0,
     // A waitlist entry holds no session seats, so it may name a full session.
     isSessionTaken: ({ id, seatsLeft }) =>
-      !isForWaitlist && !savedIds.includes(id) && (seatsLeft === 0 || lostIds.includes(id)),
+      !isForWaitlist &&
+      !savedIds.includes(id) &&
+      (seatsLeft === 0 || lostSessions.some((lost) => lost.id === id)),
     selectSessions,
     submit,
   };

@@ -2,7 +2,7 @@ import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { EventSession } from '@/api/events';
 import { useTimeZone } from '@/api/useTimeZone';
@@ -39,6 +39,8 @@ export function HostCard({ host, form, isExpanded, onToggle }: HostCardProps): R
   const status = selectedTimes ? `Chosen: ${selectedTimes}` : '';
 
   function selectSlot(slot: EventSession): void {
+    // The search keyboard would cover the confirm button.
+    Keyboard.dismiss();
     playHaptic('selection');
     form.selectSessions(toggleSlot(form.selectedSessions, slot));
   }

@@ -1,14 +1,23 @@
-import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 
 import type { EventDetail } from '@/api/events';
-import { useConfirm } from '@/components/feedback/useConfirm';
+import type { ConfirmOptions } from '@/components/feedback/ConfirmDialog';
 import { useToast } from '@/components/feedback/useToast';
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { useFormExit } from '@/components/navigation/useFormExit';
 import { RegistrationResult } from '@/components/registration/RegistrationResult';
 import { useRegistrationForm } from '@/components/registration/useRegistrationForm';
 
 import { SlotPicker } from './SlotPicker';
+
+const EXIT_CONFIRMATION: ConfirmOptions = {
+  title: 'Leave without saving?',
+  message: 'The times you picked aren’t booked yet.',
+  confirmLabel: 'Discard times',
+  cancelLabel: 'Keep choosing',
+  isDestructive: true,
+};
 
 interface SlotBookingProps {
   event: EventDetail;
@@ -18,7 +27,6 @@ interface SlotBookingProps {
 /** The picker, then its result. It asks before unsaved choices are left behind. */
 export function SlotBooking({ event, onRefresh }: SlotBookingProps): ReactElement {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const showToast = useToast();
   const [isChangeSaved, setIsChangeSaved] = useState(false);
   const form = useRegistrationForm(event, () => {
@@ -26,23 +34,7 @@ export function SlotBooking({ event, onRefresh }: SlotBookingProps): ReactElemen
     setIsChangeSaved(true);
   });
   const { createdRegistration } = form;
-
-  const isLeavingGuarded = form.hasUnsavedChanges && !createdRegistration && !isChangeSaved;
-  usePreventRemove(isLeavingGuarded, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: 'Leave without saving?',
-      message: 'The times you picked aren’t booked yet.',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Keep choosing',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
-
-  // Leaves only after the render that lifts the guard.
-  useEffect(() => {
-    if (isChangeSaved) navigation.goBack();
-  }, [isChangeSaved, navigation]);
+  useFormExit(form.hasUnsavedChanges && !createdRegistration, isChangeSaved, EXIT_CONFIRMATION);
 
   if (!createdRegistration) return <SlotPicker form={form} onRefresh={onRefresh} />;
   return (

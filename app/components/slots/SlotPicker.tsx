@@ -1,6 +1,6 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/inputs/SearchField';
@@ -13,6 +13,7 @@ import type { RegistrationForm } from '@/components/registration/useRegistration
 import { WaitlistNotice } from '@/components/registration/WaitlistNotice';
 import { Text } from '@/components/text/Text';
 import { describeHost, groupSlotsByHost } from '@/lib/appointmentSlots';
+import { formatCount } from '@/lib/organize/formatCount';
 import { filterBySearchQuery } from '@/lib/search';
 import { useIsLargeText } from '@/theme/fontScale';
 
@@ -29,8 +30,18 @@ export function SlotPicker({ form, onRefresh }: SlotPickerProps): ReactElement {
   const isLargeText = useIsLargeText();
   const hosts = groupSlotsByHost(form.event.sessions);
   const [searchQuery, setSearchQuery] = useState('');
-  const [expandedHostName, setExpandedHostName] = useState(hosts.at(0)?.hostName);
+  const [expandedHostNames, setExpandedHostNames] = useState(
+    hosts.slice(0, 1).map(({ hostName }) => hostName),
+  );
   const selectedCount = form.selectedSessions.length;
+  // Other cards stay expanded: collapsing one above would move this one off the screen.
+  function toggleHost(hostName: string): void {
+    Keyboard.dismiss();
+    setExpandedHostNames((names) =>
+      names.includes(hostName) ? names.filter((name) => name !== hostName) : [...names, hostName],
+    );
+  }
+
   // At large font scales a fixed bar with a notice would cover the slots, so it ends the list.
   const footer = (
     <>
@@ -38,7 +49,7 @@ export function SlotPicker({ form, onRefresh }: SlotPickerProps): ReactElement {
       <RegistrationProblem form={form} />
       {selectedCount > 0 && (
         <Text variant="label" tone="secondary" className="text-center">
-          {selectedCount === 1 ? '1 time chosen' : `${selectedCount} times chosen`}
+          {formatCount(selectedCount, 'time')} chosen
         </Text>
       )}
       <ConfirmRegistrationButton form={form} />
@@ -55,17 +66,14 @@ export function SlotPicker({ form, onRefresh }: SlotPickerProps): ReactElement {
         keyExtractor={(host) => host.hostName}
         onRefresh={onRefresh}
         contentContainerStyle={{ paddingTop: 0 }}
-        renderItem={({ item: host }) => {
-          const isExpanded = host.hostName === expandedHostName;
-          return (
-            <HostCard
-              host={host}
-              form={form}
-              isExpanded={isExpanded}
-              onToggle={() => setExpandedHostName(isExpanded ? undefined : host.hostName)}
-            />
-          );
-        }}
+        renderItem={({ item: host }) => (
+          <HostCard
+            host={host}
+            form={form}
+            isExpanded={expandedHostNames.includes(host.hostName)}
+            onToggle={() => toggleHost(host.hostName)}
+          />
+        )}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <Text variant="label" weight="regular" tone="secondary">
