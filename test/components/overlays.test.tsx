@@ -9,6 +9,7 @@ import { useConfirm } from '@/components/feedback/useConfirm';
 import { useToast } from '@/components/feedback/useToast';
 import { ActionSheet } from '@/components/layout/ActionSheet';
 import { Sheet } from '@/components/layout/Sheet';
+import { endSession } from '@/stores/auth';
 import { renderScreen } from '@test/support/renderScreen';
 
 function pressButton(name: string) {
@@ -50,6 +51,16 @@ test('the back button cancels a confirmation', async () => {
   await renderScreen(<DeleteButton onAnswer={onAnswer} />);
   await pressButton('Delete');
   await fireEventAsync(screen.getByLabelText('Delete it?'), 'requestClose');
+  expect(onAnswer).toHaveBeenCalledWith(false);
+});
+
+test('the end of the session cancels a confirmation', async () => {
+  const onAnswer = jest.fn();
+  await renderScreen(<DeleteButton onAnswer={onAnswer} />);
+  await pressButton('Delete');
+
+  await act(() => endSession());
+
   expect(onAnswer).toHaveBeenCalledWith(false);
 });
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { ModalLayer } from '@/components/layout/ModalLayer';
@@ -28,9 +28,25 @@ export function ConfirmDialog({
   isDestructive = false,
   onAnswer,
 }: ConfirmDialogProps): ReactElement {
-  const cancelDialog = (): void => onAnswer(false);
+  const [pendingAnswer, setPendingAnswer] = useState<boolean | null>(null);
+  // The answer can close a sheet below, and iOS dismisses only one of two modals that close together.
+  const submitAnswer = Platform.OS === 'ios' ? setPendingAnswer : onAnswer;
+  const cancelDialog = (): void => submitAnswer(false);
+
+  function reportPendingAnswer(): void {
+    if (pendingAnswer === null) return;
+    setPendingAnswer(null);
+    onAnswer(pendingAnswer);
+  }
+
   return (
-    <ModalLayer isOpen isAnimated={false} label={title} onClose={cancelDialog}>
+    <ModalLayer
+      isOpen={pendingAnswer === null}
+      onDismiss={reportPendingAnswer}
+      isAnimated={false}
+      label={title}
+      onClose={cancelDialog}
+    >
       <View
         className="m-auto max-h-[85%] w-[88%] max-w-96 rounded-sheet bg-surface"
         // Takes the initial focus, so that a stray Enter key confirms nothing.
@@ -45,7 +61,7 @@ export function ConfirmDialog({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => onAnswer(true)}
+            onPress={() => submitAnswer(true)}
             className="mt-3"
           />
           <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />

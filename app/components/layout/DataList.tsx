@@ -7,6 +7,7 @@ import { Button } from '@/components/buttons/Button';
 import { Spinner } from '@/components/feedback/Spinner';
 import { PAGE_MARGIN } from '@/theme/sizing';
 
+import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
 
 /** The part of an infinite query's result that the list needs. */
@@ -66,6 +67,7 @@ export function DataList<Item>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // The default keeps the old first row in view, which hides rows that are added above it.

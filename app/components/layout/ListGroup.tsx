@@ -11,11 +11,11 @@ interface ListGroupItemProps {
 
 /** One row's share of a group's outline, so that a virtualized list looks like one group. */
 export function ListGroupItem({ index, rowCount, children }: ListGroupItemProps): ReactElement {
-  const topClassName = index === 0 ? 'rounded-t-card border-t' : '';
-  const bottomClassName = index === rowCount - 1 ? 'rounded-b-card' : '';
+  const topClassName = index === 0 ? 'rounded-t-card' : '';
+  const bottomClassName = index === rowCount - 1 ? 'rounded-b-card border-b' : '';
   return (
     <View
-      className={`border-x border-b border-outline bg-surface ${topClassName} ${bottomClassName}`}
+      className={`border-x border-t border-outline bg-surface ${topClassName} ${bottomClassName}`}
     >
       {children}
     </View>

@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useEffect, useReducer, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -45,12 +48,18 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const [swipeCount, countSwipe] = useReducer((count: number) => count + 1, 0);
 
   // An owner can refuse to close, as with unsaved input, so a swiped-away sheet comes back.
   useEffect(() => {
     if (isOpen && swipeCount > 0) sheetRef.current?.expand();
   }, [isOpen, swipeCount]);
+
+  // A new title means new content, such as a form's result, which is read from its top.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
 
   function handleSwipeClose(): void {
     onClose();
@@ -84,7 +93,7 @@ export function Sheet({
               }}
               onClose={handleSwipeClose}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
                 <View
                   className="gap-3 px-page"
                   style={{ paddingBottom: insets.bottom + PAGE_MARGIN }}

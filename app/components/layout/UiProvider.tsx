@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
 import { useIsOnline } from '@/api/online';
@@ -7,6 +7,7 @@ import { OverlayHost } from '@/components/feedback/OverlayHost';
 import { createOverlayStore, OverlayStoreContext } from '@/components/feedback/overlayStore';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { useSystemFontScale } from '@/device';
+import { subscribeToSessionEnd } from '@/stores/auth';
 import { usePreferencesStore } from '@/stores/preferences';
 import { FontScaleContext } from '@/theme/fontScale';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -18,6 +19,12 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themePreference = usePreferencesStore((state) => state.themePreference);
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
+  // A dialog can name a user's data, so it must not stay open over Sign-in.
+  useEffect(
+    () => subscribeToSessionEnd(() => overlayStore.getState().answerConfirmation(false)),
+    [overlayStore],
+  );
+
   // Announced here, because every mounted screen has an offline banner of its own.
   useAnnouncement(useIsOnline() ? null : 'You’re offline');
 

@@ -6,11 +6,10 @@ import { ApiError } from '@/api/ApiError';
 import { useEventQuery } from '@/api/events';
 import { useLatestEvent } from '@/api/useLatestEvent';
 import { EventDetailContent } from '@/components/eventDetail/EventDetailContent';
-import { EmptyState } from '@/components/feedback/EmptyState';
-import { QueryState } from '@/components/feedback/QueryState';
+import { EmptyPage } from '@/components/feedback/EmptyPage';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { useOpenTab } from '@/components/navigation/useOpenTab';
 import { useRefetchOnFocus } from '@/components/navigation/useRefetchOnFocus';
@@ -48,22 +47,18 @@ export function EventDetailScreen({ route }: StaticScreenProps<{ eventId: string
     <Screen>
       <StackHeader title="Event" onBack={navigation.goBack} />
       {isNotFound ? (
-        <ScrollContent className="">
-          <EmptyState
-            icon={CalendarXIcon}
-            title="Event not found"
-            message="It may have been removed, or it isn’t open to you."
-            action={{ label: 'Browse events', onPress: () => openTab({ screen: 'Events' }) }}
-          />
-        </ScrollContent>
+        <EmptyPage
+          icon={CalendarXIcon}
+          title="Event not found"
+          message="It may have been removed, or it isn’t open to you."
+          action={{ label: 'Browse events', onPress: () => openTab({ screen: 'Events' }) }}
+        />
       ) : (
-        <QueryState
+        <QueryFallback
           query={detailQuery}
           skeleton={<EventSkeleton />}
           errorTitle="Couldn’t load this event"
-        >
-          {() => null}
-        </QueryState>
+        />
       )}
     </Screen>
   );
