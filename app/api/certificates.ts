@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api } from './client';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
+import { syncScanQueue } from './scanSync';
 import type { Schemas } from './types';
 
 export type CertificateIssueResult = Schemas['CertificateIssueResult'];
@@ -15,8 +16,13 @@ export function useIssueCertificatesMutation(): UseMutationResult<
   string
 > {
   return useMutation({
-    mutationFn: (eventId) =>
-      api.post('/events/{event_id}/certificates', { params: { path: { event_id: eventId } } }),
+    mutationFn: async (eventId) => {
+      // The server would skip the attendees whose scans are still on this phone.
+      await syncScanQueue();
+      return api.post('/events/{event_id}/certificates', {
+        params: { path: { event_id: eventId } },
+      });
+    },
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: queryKeys.events }),
   });
 }

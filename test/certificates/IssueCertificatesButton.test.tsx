@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { CertificateSkipReason } from '@/api/certificates';
 import { IssueCertificatesButton } from '@/components/certificates/IssueCertificatesButton';
+import { enqueueScan } from '@/stores/scanQueue';
+import { buildScan, listSentBatches, respondToSync, staff } from '@test/checkin/support';
 import { buildStaffUser } from '@test/factories/users';
 import { fakeApi } from '@test/support/environment';
 import { renderScreen } from '@test/support/renderScreen';
@@ -60,4 +62,18 @@ test('an event without a certificate type says what to do', async () => {
   await issueCertificates();
 
   expect(await screen.findByText(/Choose one in the event editor/)).toBeOnTheScreen();
+});
+
+test('queued scans are synced for issuing', async () => {
+  const scan = buildScan();
+  respondToSync();
+  respondWithSkippedNames('not_checked_in');
+  await renderScreen(<IssueCertificatesButton eventId="event-1" />, { user: staff });
+  await enqueueScan(staff.id, scan);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Issue certificates' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Issue now' }));
+
+  await screen.findByText('2 certificates issued');
+  expect(listSentBatches()).toEqual([[scan]]);
 });
