@@ -1,3 +1,5 @@
+import { formatCount } from './organize/formatCount';
+
 const URGENT_DAY_COUNT = 7;
 
 export interface DeadlineStatus {
@@ -5,18 +7,14 @@ export interface DeadlineStatus {
   tone: 'neutral' | 'warning' | 'danger';
 }
 
-function formatDayCount(dayCount: number): string {
-  return dayCount === 1 ? '1 day' : `${dayCount} days`;
-}
-
 export function getDeadlineStatus(request: { status: string; daysLeft: number }): DeadlineStatus {
   const { status, daysLeft } = request;
   if (status === 'overdue') {
-    const label = daysLeft < 0 ? `Overdue by ${formatDayCount(-daysLeft)}` : 'Overdue';
+    const label = daysLeft < 0 ? `Overdue by ${formatCount(-daysLeft, 'day')}` : 'Overdue';
     return { label, tone: 'danger' };
   }
   return {
-    label: daysLeft === 0 ? 'Due today' : `${formatDayCount(daysLeft)} left`,
+    label: daysLeft === 0 ? 'Due today' : `${formatCount(daysLeft, 'day')} left`,
     tone: daysLeft <= URGENT_DAY_COUNT ? 'warning' : 'neutral',
   };
 }

@@ -1,8 +1,9 @@
+import { formatCount } from './organize/formatCount';
+
 const LOW_SEAT_COUNT = 5;
 
 export function formatSeatsLeft(seatsLeft: number): string {
-  if (seatsLeft === 0) return 'Full';
-  return seatsLeft === 1 ? '1 seat left' : `${seatsLeft.toLocaleString('en')} seats left`;
+  return seatsLeft === 0 ? 'Full' : `${formatCount(seatsLeft, 'seat')} left`;
 }
 
 export function isNearlyFull(seatsLeft: number): boolean {

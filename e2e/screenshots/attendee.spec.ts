@@ -18,7 +18,15 @@ import {
   getVisibleText,
   waitUntilCached,
 } from '../support/attendee';
-import { buildSession, createPublishedEvent, ensureVenue, registerUser } from '../support/events';
+import { SAMPLE_IMAGE_PATH } from '../support/campus';
+import { postMessage } from '../support/chat';
+import {
+  buildSession,
+  createPublishedEvent,
+  ensureVenue,
+  registerUser,
+  uploadCover,
+} from '../support/events';
 
 const LONG_VENUE_NAME = 'Margaret Whitfield Performing Arts Auditorium';
 const LONG_TITLE =
@@ -100,6 +108,29 @@ test('from event detail to ticket', async ({ createUser, openApp }) => {
   await captureScreen(page, 'event-detail-registered');
   await getButton(page, 'Cancel registration').click();
   await captureScreen(page, 'registration-cancel');
+});
+
+test('an event with a photo and announcements', async ({ createUser, openApp }) => {
+  const [admin, student] = [await createUser(ADMIN), await createUser()];
+  const coverImageId = await uploadCover(admin, SAMPLE_IMAGE_PATH);
+  const event = await createPublishedEvent(admin, { coverImageId });
+  await registerUser(student, event.id);
+  const page = await openApp(student);
+  await expect(page.locator('img[src^="blob:"], img[src^="data:"]').first()).toBeVisible();
+  await captureScreen(page, 'events-photo');
+
+  for (const text of ['Teams, bring spare batteries.', 'Doors open at 15:10.']) {
+    await postMessage(page, admin, { channelId: event.id, text, isAnnouncement: true });
+  }
+  await getButton(page, /^Robotics Final/).click();
+  await expect(getVisibleText(page, 'Doors open at 15:10.')).toBeVisible();
+  await captureScreen(page, 'event-detail-photo');
+  await getButton(page, 'Show all 2 announcements').click();
+  await getButton(page, 'Cancel registration').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-detail-announcements');
+  await getButton(page, 'My ticket').click();
+  await expect(page.getByRole('img', { name: 'Ticket QR code' })).toBeVisible();
+  await captureScreen(page, 'ticket-photo');
 });
 
 test('waitlist with a clash', async ({ createUser, openApp }) => {

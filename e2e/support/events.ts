@@ -1,3 +1,5 @@
+import { openAsBlob } from 'node:fs';
+
 import type { Schemas } from '@/api/types';
 import { addDaysToDateKey, convertWallTimeToInstant, getDateKey } from '@/lib/schoolTime';
 
@@ -65,4 +67,15 @@ export async function createPublishedEvent(
 /** Registers for the named sessions, or for the event's only session. */
 export function registerUser(user: TestUser, eventId: string, sessionIds: string[] = []) {
   return user.api.post('/registrations', { body: { eventId, sessionIds } });
+}
+
+/** Returns the ID to pass as `coverImageId`. */
+export async function uploadCover(staff: TestUser, imagePath: string) {
+  const formData = new FormData();
+  formData.append('file', await openAsBlob(imagePath), 'cover.png');
+  const { imageId } = await staff.api.post('/event-covers', {
+    body: { file: imagePath },
+    bodySerializer: () => formData,
+  });
+  return imageId;
 }

@@ -111,3 +111,41 @@ test('a calendar that cannot open is reported', async () => {
 
   expect(await screen.findByText('Couldn’t open your calendar.')).toBeOnTheScreen();
 });
+
+test('a rate-limited cancellation says that the seat is kept', async () => {
+  await renderEventDetail(buildEvent(), { registrations: [buildRegistration()] });
+  fakeApi.fail('delete', '/registrations/{registration_id}', {
+    status: 429,
+    error: 'rate_limited',
+  });
+
+  await pressButton('Cancel registration');
+  await pressButton('Give up my seat');
+
+  expect(await screen.findByText(/still booked\. Try again later/)).toBeOnTheScreen();
+});
+
+test('"Tomorrow" becomes "Today" at midnight on an open screen', async () => {
+  await renderEventDetail(
+    buildEvent({
+      registrationOpensAt: '2027-01-12T14:00:00Z',
+      sessions: [
+        buildEventSession({ startAt: '2027-01-13T14:00:00Z', endAt: '2027-01-13T15:00:00Z' }),
+      ],
+    }),
+  );
+  expect(screen.getByText('Tomorrow, 09:00')).toBeOnTheScreen();
+
+  jest.setSystemTime(new Date('2027-01-12T05:00:00Z'));
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(screen.getByText('Today, 09:00')).toBeOnTheScreen();
+});
+
+test('a cover photo is loaded through the image cache', async () => {
+  const { device } = await renderEventDetail(buildEvent({ coverImageId: 'image-1' }));
+
+  expect(device.files.cacheImage).toHaveBeenCalledWith(
+    expect.objectContaining({ path: '/images/image-1', version: 'image-1' }),
+  );
+});

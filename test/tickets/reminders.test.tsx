@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
 import { ReminderToggle } from '@/components/notifications/ReminderToggle';
 import { TicketSync } from '@/components/ticket/TicketSync';
 import type { PermissionStatus } from '@/device';
@@ -7,7 +8,7 @@ import { NOW } from '@test/factories/events';
 import { buildPage } from '@test/factories/pages';
 import { buildRegistration } from '@test/factories/registrations';
 import { createFakeDeviceServices } from '@test/fakes/device';
-import { fakeApi } from '@test/support/environment';
+import { fakeApi, setOnline } from '@test/support/environment';
 import { renderScreen } from '@test/support/renderScreen';
 
 async function renderReminders(permissionStatus: PermissionStatus) {
@@ -19,6 +20,7 @@ async function renderReminders(permissionStatus: PermissionStatus) {
     <>
       <TicketSync />
       <ReminderToggle />
+      <NotificationPermissionNotice />
     </>,
     { device },
   );
@@ -50,4 +52,18 @@ test('a blocked permission leads to the system settings', async () => {
   await fireEventAsync.press(screen.getByRole('switch', { checked: false }));
 
   await waitFor(() => expect(device.openSystemSettings).toHaveBeenCalledTimes(1));
+});
+
+test('turning alerts on while offline schedules the reminders', async () => {
+  const { notifications } = await renderReminders('undetermined');
+  setOnline(false);
+  notifications.replaceReminders.mockClear();
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Turn on alerts' }));
+
+  await waitFor(() =>
+    expect(notifications.replaceReminders).toHaveBeenCalledWith([
+      expect.objectContaining({ id: 'reminder-registration-1' }),
+    ]),
+  );
 });

@@ -22,7 +22,8 @@ interface EventFilterBarProps {
 export function EventFilterBar({ filters, onChange }: EventFilterBarProps): ReactElement {
   const { DateTimePicker } = useDeviceServices();
   const timeZone = useTimeZone();
-  const todayKey = getDateKey(useCurrentTime(), timeZone);
+  const nowMs = useCurrentTime();
+  const todayKey = getDateKey(nowMs, timeZone);
   const { data: categories = [] } = useCategoriesQuery();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { dateKey, categoryId, searchQuery = '' } = filters;
@@ -55,7 +56,7 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps): Reac
           <Chip
             role="checkbox"
             icon={XIcon}
-            label={formatDay(convertWallTimeToInstant(dateKey, '12:00', timeZone), timeZone)}
+            label={formatDay(convertWallTimeToInstant(dateKey, '12:00', timeZone), timeZone, nowMs)}
             isSelected
             onPress={() => onChange({ ...filters, dateKey: undefined })}
           />

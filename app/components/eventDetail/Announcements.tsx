@@ -7,6 +7,7 @@ import { useTimeZone } from '@/api/useTimeZone';
 import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { formatDayAndTime } from '@/lib/schoolTime';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 
 interface AnnouncementsProps {
   /** Newest first. */
@@ -15,6 +16,7 @@ interface AnnouncementsProps {
 
 export function Announcements({ announcements }: AnnouncementsProps): ReactElement | null {
   const timeZone = useTimeZone();
+  const nowMs = useCurrentTime();
   const [isExpanded, setIsExpanded] = useState(false);
   if (announcements.length === 0) return null;
   return (
@@ -24,7 +26,7 @@ export function Announcements({ announcements }: AnnouncementsProps): ReactEleme
           key={id}
           icon={MegaphoneIcon}
           isAnnounced={false}
-          title={formatDayAndTime(createdAt, timeZone)}
+          title={formatDayAndTime(createdAt, timeZone, nowMs)}
           message={body}
         />
       ))}

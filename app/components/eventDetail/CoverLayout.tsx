@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { EventSummary } from '@/api/events';
 import { useIsOnline } from '@/api/online';
@@ -10,6 +11,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { EventThumbnail } from '@/components/event/EventThumbnail';
 import { useEdgeToEdgeTopInset } from '@/components/layout/Screen';
 import { useRefreshControl } from '@/components/layout/useRefreshControl';
+import { useTheme } from '@/theme/ThemeProvider';
 
 const COVER_HEIGHT = 172;
 /** The offset at which the panel reaches the back button. */
@@ -25,6 +27,7 @@ interface CoverLayoutProps {
 export function CoverLayout({ event, onRefresh, children }: CoverLayoutProps): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const topInset = useEdgeToEdgeTopInset();
   const refreshControl = useRefreshControl(onRefresh);
@@ -52,6 +55,13 @@ export function CoverLayout({ event, onRefresh, children }: CoverLayoutProps): R
         }
       >
         <EventThumbnail event={event} size="banner" minHeight={topInset + COVER_HEIGHT} />
+        {/* Keeps the light status bar and the back button readable on a bright photo. */}
+        {event.coverImageId !== null && (
+          <LinearGradient
+            colors={[colors.scrim, 'transparent']}
+            style={[StyleSheet.absoluteFill, { height: topInset + COLLAPSE_OFFSET }]}
+          />
+        )}
         <View className="-mt-6 gap-4 rounded-t-sheet bg-background px-page pb-6 pt-5">
           {children}
         </View>

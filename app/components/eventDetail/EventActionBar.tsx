@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
+import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { hasFeature, useCurrentUser } from '@/api/currentUser';
+import { hasFeature, isStaff, useCurrentUser } from '@/api/currentUser';
 import { useIsOnline } from '@/api/online';
 import type { Registration } from '@/api/registrations';
 import { useTimeZone } from '@/api/useTimeZone';
@@ -15,6 +16,7 @@ import { Text } from '@/components/text/Text';
 import type { PartialEventDetail, RegistrationAvailability } from '@/lib/registrationAvailability';
 import { formatDayAndTime } from '@/lib/schoolTime';
 import { formatWaitlistPosition } from '@/lib/seatLabels';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 
 const UNAVAILABLE_MESSAGES = {
   draft: 'Draft: only staff can see this',
@@ -61,6 +63,7 @@ function MainAction({
 }: EventActionBarProps): ReactElement {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
+  const nowMs = useCurrentTime();
   const isOnline = useIsOnline();
   if (availability === 'cancelled' || availability === 'ended') {
     return <StatusMessage message={UNAVAILABLE_MESSAGES[availability]} />;
@@ -84,7 +87,7 @@ function MainAction({
     return (
       <StatusMessage
         message={UNAVAILABLE_MESSAGES[availability]}
-        detail={opensAt ? formatDayAndTime(opensAt, timeZone) : undefined}
+        detail={opensAt ? formatDayAndTime(opensAt, timeZone, nowMs) : undefined}
       />
     );
   }
@@ -103,12 +106,14 @@ export function EventActionBar(props: EventActionBarProps): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { status, chatChannelId } = props.event;
+  const hasChat = hasFeature(user, 'chat');
   return (
     <BottomBar className="flex-row items-center">
-      {hasFeature(user, 'chat') && status !== 'draft' && (
+      {/* Without chat, the channel is where staff post announcements. */}
+      {(hasChat || isStaff(user)) && status !== 'draft' && (
         <IconButton
-          icon={ChatCircleIcon}
-          label="Open chat"
+          icon={hasChat ? ChatCircleIcon : MegaphoneIcon}
+          label={hasChat ? 'Open chat' : 'Announcements'}
           variant="outlined"
           size="large"
           shape="square"

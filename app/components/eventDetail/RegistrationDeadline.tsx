@@ -5,6 +5,7 @@ import { useTimeZone } from '@/api/useTimeZone';
 import { IconText } from '@/components/text/IconText';
 import type { PartialEventDetail, RegistrationAvailability } from '@/lib/registrationAvailability';
 import { formatDayAndTime } from '@/lib/schoolTime';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 
 interface RegistrationDeadlineProps {
   event: PartialEventDetail;
@@ -16,11 +17,12 @@ export function RegistrationDeadline({
   availability,
 }: RegistrationDeadlineProps): ReactElement | null {
   const timeZone = useTimeZone();
+  const nowMs = useCurrentTime();
   const isOpen = availability === 'open' || availability === 'waitlist';
   if (!isOpen || !event.registrationClosesAt) return null;
   return (
     <IconText icon={ClockIcon} className="-mt-1">
-      Registration closes: {formatDayAndTime(event.registrationClosesAt, timeZone)}
+      Registration closes: {formatDayAndTime(event.registrationClosesAt, timeZone, nowMs)}
     </IconText>
   );
 }

@@ -1,21 +1,18 @@
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import type { ReactElement } from 'react';
 
-import { queryClient } from '@/api/queryClient';
-import { queryKeys } from '@/api/queryKeys';
+import { syncReminders } from '@/api/reminders';
 import { Notice } from '@/components/feedback/Notice';
 import { useDeviceServices, usePermission } from '@/device';
 
 /** Renders nothing while the phone allows notifications. */
 export function NotificationPermissionNotice(): ReactElement | null {
-  const { notifications, openSystemSettings } = useDeviceServices();
-  const { status, requestPermission } = usePermission(notifications);
+  const device = useDeviceServices();
+  const { status, requestPermission } = usePermission(device.notifications);
   if (status === null || status === 'granted') return null;
 
   async function allowNotifications(): Promise<void> {
-    if ((await requestPermission()) !== 'granted') return;
-    // Each load of the registrations schedules their reminders.
-    await queryClient.invalidateQueries({ queryKey: queryKeys.registrations });
+    if ((await requestPermission()) === 'granted') await syncReminders(device);
   }
 
   return (
@@ -27,7 +24,7 @@ export function NotificationPermissionNotice(): ReactElement | null {
       message="Turn them on to hear when a seat opens or an event changes."
       action={
         status === 'blocked'
-          ? { label: 'Open Settings', onPress: () => void openSystemSettings() }
+          ? { label: 'Open Settings', onPress: () => void device.openSystemSettings() }
           : { label: 'Turn on alerts', onPress: () => void allowNotifications() }
       }
     />

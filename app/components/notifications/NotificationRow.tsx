@@ -25,7 +25,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   return (
     <Touchable
       aria-label={[isUnread && 'Unread', title, body, time].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="flex-row items-start gap-3 p-3"
     >
       {!isLargeText && <IconTile icon={icon} tone={tone} />}

@@ -16,12 +16,14 @@ import {
   type Attendance,
 } from '@/lib/registrationSchedule';
 import { formatDay, formatTimeRange } from '@/lib/schoolTime';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 import { useIsLargeText } from '@/theme/fontScale';
 
 /** Omitted at large font scales, where it would push the buttons after it off the screen. */
 export function AttendanceSummary({ attendance }: { attendance: Attendance }): ReactElement | null {
   const isLargeText = useIsLargeText();
   const timeZone = useTimeZone();
+  const nowMs = useCurrentTime();
   if (isLargeText) return null;
   const { startAt, endAt } = getAttendanceTimes(attendance);
   const venue = getAttendanceVenue(attendance);
@@ -32,7 +34,7 @@ export function AttendanceSummary({ attendance }: { attendance: Attendance }): R
         <View className="flex-1 justify-center gap-1">
           <Text variant="cardTitle">{attendance.event.title}</Text>
           <IconText icon={CalendarBlankIcon}>
-            {formatDay(startAt, timeZone)}, {formatTimeRange(startAt, endAt, timeZone)}
+            {formatDay(startAt, timeZone, nowMs)}, {formatTimeRange(startAt, endAt, timeZone)}
           </IconText>
           {venue && <IconText icon={MapPinIcon}>{venue.name}</IconText>}
         </View>

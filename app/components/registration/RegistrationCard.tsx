@@ -17,7 +17,15 @@ import {
   getAttendanceVenue,
   type ScheduledRegistration,
 } from '@/lib/registrationSchedule';
-import { formatDay, formatTime, getDateKey, getZoneLabel } from '@/lib/schoolTime';
+import {
+  formatDay,
+  formatInZone,
+  formatTime,
+  getDateKey,
+  getRelativeDayName,
+  getZoneLabel,
+} from '@/lib/schoolTime';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 import { useIsLargeText } from '@/theme/fontScale';
 
 import { getDetailedStatusPill } from './registrationStatusPill';
@@ -74,11 +82,15 @@ export function RegistrationCard({ registration, isPast }: RegistrationCardProps
   const navigation = useNavigation();
   const user = useCurrentUser();
   const isLargeText = useIsLargeText();
+  const nowMs = useCurrentTime();
   const { timezone } = user.school;
   const { event, certificateId } = registration;
   const { startAt } = getAttendanceTimes(registration);
   const statusPill = getDetailedStatusPill(registration);
-  const day = formatDay(startAt, timezone);
+  const day = formatDay(startAt, timezone, nowMs);
+  // The date tile has the day of the month.
+  const weekday =
+    getRelativeDayName(startAt, timezone, nowMs) ?? formatInZone(startAt, timezone, 'EEEE');
   const details = [
     formatTime(startAt, timezone),
     getZoneLabel(startAt, timezone),
@@ -100,7 +112,7 @@ export function RegistrationCard({ registration, isPast }: RegistrationCardProps
           <StatusPill {...statusPill} />
           <Text variant="cardTitle">{event.title}</Text>
           <Text variant="supporting" tone="secondary">
-            {isLargeText ? `${day}, ${details}` : details}
+            {isLargeText ? day : weekday}, {details}
           </Text>
         </View>
       </Touchable>

@@ -13,6 +13,8 @@ const ERROR_MESSAGES: ErrorMessages = {
   timeout: UNCONFIRMED_MESSAGE,
   network_error: UNCONFIRMED_MESSAGE,
   already_checked_in: 'You’ve already checked in, so this can’t be cancelled.',
+  rate_limited:
+    'You’ve cancelled a lot in the last hour, so this one is still booked. Try again later.',
   registration_closed: 'This event is over, so this can’t be cancelled.',
 };
 

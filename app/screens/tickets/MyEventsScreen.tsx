@@ -61,9 +61,8 @@ export function MyEventsScreen(): ReactElement {
             key={period}
             data={registrations[period]}
             keyExtractor={(registration) => registration.id}
-            // A recycled card must not keep the previous row's download state.
             renderItem={({ item }) => (
-              <RegistrationCard key={item.id} registration={item} isPast={period === 'past'} />
+              <RegistrationCard registration={item} isPast={period === 'past'} />
             )}
             onRefresh={query.refetch}
             ListHeaderComponent={<RefreshFailureNotice query={query} className="mb-3" />}
