@@ -19,6 +19,7 @@ from belltower.services.event_queries import get_event_detail
 from belltower.services.lookup import get_by_id
 from belltower.services.schools import require_feature
 from belltower.services.seats import lock_event, promote_waitlisted_registrations
+from belltower.services.session_matching import fill_session_ids
 
 
 def create_event(user: User, body: EventCreate) -> EventDetail:
@@ -65,7 +66,8 @@ def update_event(user: User, event_id: UUID, body: EventUpdate) -> EventDetail:
     before = Schedule(event.venue_id, event.start_at, event_sessions.read_session_values(event))
     sessions = before.sessions
     if "sessions" in body.model_fields_set:
-        sessions = event_sessions.build_session_values(event, body.sessions, before.sessions)
+        inputs = fill_session_ids(body.sessions, before.sessions.values())
+        sessions = event_sessions.build_session_values(event, inputs, before.sessions)
         event_sessions.replace_sessions(event, sessions)
         event_sessions.set_event_times(event, list(sessions.values()))
     _assign_fields(event, body)

@@ -128,3 +128,39 @@ def test_query_count_does_not_grow_with_sessions_or_registrations(
         return len(queries)
 
     assert count_update_queries(500) == count_update_queries(2)
+
+
+def test_list_without_ids_moves_the_session_with_the_same_title(
+    factory, event, patch_event, build_session_body, push_sender
+):
+    registration = factory.create_registration(event, sessions=event.sessions[1:])
+    moved_body = build_session_body("12:00", "12:30", title=event.sessions[1].title)
+
+    response = patch_event(event, sessions=[moved_body])
+
+    assert [session["id"] for session in response.json["sessions"]] == [str(event.sessions[1].id)]
+    assert list_pushes(push_sender) == [(registration.user_id, ScheduleChange.TIME)]
+
+
+def test_list_without_ids_matches_a_shared_title_by_start_time(
+    factory, patch_event, build_session_body
+):
+    slots = [factory.build_session(start, "12:00", title="Slot") for start in ("10:00", "11:00")]
+    event = factory.create_event(slots)
+    bodies = [build_session_body(start, "12:00", title="Slot") for start in ("09:00", "11:00")]
+
+    added, kept = patch_event(event, sessions=bodies).json["sessions"]
+
+    assert kept["id"] == str(slots[1].id)
+    assert added["id"] != str(slots[0].id)
+
+
+def test_list_without_ids_keeps_a_session_when_another_with_its_title_is_added(
+    event, patch_event, build_session_body
+):
+    title = event.sessions[0].title
+    bodies = [build_session_body(start, "10:30", title=title) for start in ("09:00", "10:00")]
+
+    _, kept = patch_event(event, sessions=bodies).json["sessions"]
+
+    assert kept["id"] == str(event.sessions[0].id)
