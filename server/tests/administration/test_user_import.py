@@ -84,7 +84,7 @@ def test_invalid_row_blocks_the_whole_file(store, import_users, row, expected_me
         ("", "student"),
     ],
 )
-def test_role_words(store, import_users, word, expected_role):
+def test_role_is_read_from_its_synonyms(store, import_users, word, expected_role):
     import_users(f"{HEADER}Ana,ana@northfield.example,{word}")
 
     assert store.list_rows(User, name="Ana")[0].role == expected_role

@@ -31,7 +31,9 @@ def summarize_result(response):
         ("completion", "no_show", True, (0, ["not_checked_in"])),
     ],
 )
-def test_eligibility(factory, staff_client, certificate_type, status, is_marked_complete, expected):
+def test_certificate_needs_a_checkin_and_its_types_mark(
+    factory, staff_client, certificate_type, status, is_marked_complete, expected
+):
     event = factory.create_event(certificate_type=CertificateType(certificate_type))
     factory.create_registration(event, status=status, is_marked_complete=is_marked_complete)
 

@@ -62,7 +62,7 @@ def test_students_message_cannot_be_marked(factory, event, registered_client, st
     assert get_error(response) == (409, "author_not_staff")
 
 
-def test_hidden_announcement_leaves_event_detail_and_inbox(
+def test_hidden_announcement_is_removed_from_event_detail_and_inbox(
     factory, store, event, registered_client, staff_client
 ):
     kept, hidden = (

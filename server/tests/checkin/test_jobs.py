@@ -30,7 +30,9 @@ def test_event_completes_after_its_last_session(
     assert store.reload(event).status == expected_status
 
 
-def test_completion_settles_every_registration(factory, store, event, complete_events_at):
+def test_completion_gives_every_registration_a_final_status(
+    factory, store, event, complete_events_at
+):
     store.update(event, capacity=2)
     registrations = [
         factory.create_registration(event, status=status) for status in ("checked_in", None, None)

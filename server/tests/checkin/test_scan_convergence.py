@@ -6,7 +6,7 @@ from hypothesis import strategies as st
 from tests.support.scans import build_scan, build_undo, get_event_time, sync_outcomes, sync_scans
 
 ATTENDEE_COUNT = 2
-PHONE_COUNT = 3
+SCANNER_COUNT = 3
 WINDOW_OPENING_MINUTE = -60
 
 # A narrow range of minutes makes ties and scans before the window likely.
@@ -18,15 +18,20 @@ operation_lists = st.lists(
 
 
 def compute_checkin_minute(operations, attendee_index):
-    own = [(minute, is_undo) for index, minute, is_undo in operations if index == attendee_index]
-    cutoff = max([WINDOW_OPENING_MINUTE, *(minute for minute, is_undo in own if is_undo)])
+    attendee_operations = [
+        (minute, is_undo) for index, minute, is_undo in operations if index == attendee_index
+    ]
+    cutoff = max(
+        [WINDOW_OPENING_MINUTE, *(minute for minute, is_undo in attendee_operations if is_undo)]
+    )
     return min(
-        (minute for minute, is_undo in own if not is_undo and minute >= cutoff), default=None
+        (minute for minute, is_undo in attendee_operations if not is_undo and minute >= cutoff),
+        default=None,
     )
 
 
 def test_any_order_duplication_and_batching_gives_the_same_state(factory, store, event):
-    phones = [factory.create_client(role="staff") for _ in range(PHONE_COUNT)]
+    scanner_clients = [factory.create_client(role="staff") for _ in range(SCANNER_COUNT)]
     store.update(event, capacity=5000)
 
     @seed(20270111)
@@ -45,7 +50,9 @@ def test_any_order_duplication_and_batching_gives_the_same_state(factory, store,
 
         while pending:
             batch_size = data.draw(st.integers(1, 4))
-            sync_scans(phones[data.draw(st.integers(0, PHONE_COUNT - 1))], *pending[:batch_size])
+            sync_scans(
+                scanner_clients[data.draw(st.integers(0, SCANNER_COUNT - 1))], *pending[:batch_size]
+            )
             pending = pending[batch_size:]
 
         for index, registration in enumerate(registrations):
@@ -62,11 +69,12 @@ def test_any_order_duplication_and_batching_gives_the_same_state(factory, store,
 
 
 def test_concurrent_gates_admit_a_ticket_once(factory, event, registration):
-    phones = [factory.create_client(role="staff") for _ in range(PHONE_COUNT)]
+    scanner_clients = [factory.create_client(role="staff") for _ in range(SCANNER_COUNT)]
 
-    with ThreadPoolExecutor(PHONE_COUNT) as executor:
+    with ThreadPoolExecutor(SCANNER_COUNT) as executor:
         outcomes = executor.map(
-            lambda phone: sync_outcomes(phone, build_scan(event, registration))[0], phones
+            lambda client: sync_outcomes(client, build_scan(event, registration))[0],
+            scanner_clients,
         )
 
     assert sorted(outcomes) == ["already_checked_in", "already_checked_in", "checked_in"]

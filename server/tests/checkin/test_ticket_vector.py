@@ -1,4 +1,4 @@
-"""The app's tests verify the same file, which keeps the two implementations in step."""
+"""The app's tests verify the same file, which keeps the two implementations compatible."""
 
 import json
 from pathlib import Path

@@ -56,7 +56,7 @@ def test_title_cannot_be_cleared(factory, patch_event):
     assert patch_event(factory.create_event(status="draft"), title=None).status_code == 422
 
 
-def test_registration_window_is_checked_against_the_stored_half(factory, patch_event):
+def test_registration_window_is_checked_against_the_stored_opening_time(factory, patch_event):
     event = factory.create_event(registration_opens_at=factory.build_time("09:00"))
 
     response = patch_event(event, registrationClosesAt=factory.build_time("08:00").isoformat())

@@ -58,7 +58,7 @@ def test_running_event_is_upcoming_until_it_ends(factory, student_client):
     assert list_titles(student_client) == ["Running"]
 
 
-def test_category_filter(factory, student_client):
+def test_category_filter_lists_only_that_category(factory, student_client):
     festival = factory.get_category("Festival")
     factory.create_event(title="Lantern Night", category_id=festival.id)
     factory.create_event(title="Kitchen Chemistry")
