@@ -1,6 +1,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 /** An ISO 8601 string with an offset, epoch milliseconds, or a Date. */
 export type Instant = string | number | Date;
@@ -13,9 +14,16 @@ export interface DateGroup<Item> {
   items: Item[];
 }
 
+const DATE_KEY_PATTERN = 'yyyy-MM-dd';
+
+/** Hermes on iOS accepts only the names that the system lists, which has India's former name. */
+function getPortableZoneName(timeZone: string): string {
+  return timeZone === 'Asia/Kolkata' ? 'Asia/Calcutta' : timeZone;
+}
+
 /** Formats `instant` in `timeZone` with a date-fns pattern. */
 export function formatInZone(instant: Instant, timeZone: string, pattern: string): string {
-  return format(new TZDate(new Date(instant), timeZone), pattern);
+  return format(new TZDate(new Date(instant), getPortableZoneName(timeZone)), pattern);
 }
 
 /** `15:30` */
@@ -39,18 +47,20 @@ export function formatLongDate(instant: Instant, timeZone: string): string {
 }
 
 export function getDateKey(instant: Instant, timeZone: string): DateKey {
-  return formatInZone(instant, timeZone, 'yyyy-MM-dd');
+  return formatInZone(instant, timeZone, DATE_KEY_PATTERN);
 }
 
 /** Returns the ISO instant at which clocks in `timeZone` show `time` (`HH:mm`) on `dateKey`. */
 export function convertWallTimeToInstant(dateKey: DateKey, time: string, timeZone: string): string {
   const [year = NaN, month = NaN, day = NaN] = dateKey.split('-').map(Number);
   const [hours = NaN, minutes = NaN] = time.split(':').map(Number);
-  return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone)).toISOString();
+  const zoneName = getPortableZoneName(timeZone);
+  return new Date(new TZDate(year, month - 1, day, hours, minutes, zoneName)).toISOString();
 }
 
 export function addDaysToDateKey(dateKey: DateKey, dayCount: number): DateKey {
-  return getDateKey(addDays(new TZDate(dateKey, 'UTC'), dayCount), 'UTC');
+  // Calendar arithmetic needs no zone, and each use of one is several native calls on a phone.
+  return format(addDays(parseISO(dateKey), dayCount), DATE_KEY_PATTERN);
 }
 
 /** Returns `Today`, `Tomorrow` or `Yesterday`, or null for any other day. */
@@ -89,7 +99,7 @@ export function formatDayAndTime(
 /** Returns `New York time` when the phone's clock differs from the school's at `instant`, else null. */
 export function getZoneLabel(instant: Instant, timeZone: string): string | null {
   const date = new Date(instant);
-  if (tzOffset(timeZone, date) + date.getTimezoneOffset() === 0) return null;
+  if (tzOffset(getPortableZoneName(timeZone), date) + date.getTimezoneOffset() === 0) return null;
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1);
   return `${city.replaceAll('_', ' ')} time`;
 }

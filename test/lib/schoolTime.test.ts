@@ -59,3 +59,16 @@ test("the zone is named when the phone's differs", () => {
 test("the zone is not named when the phone's clock agrees", () => {
   expect(getZoneLabel(NOW, 'Asia/Tokyo')).toBeNull();
 });
+
+test('a school in India has its times where Intl rejects Asia/Kolkata, as on iOS', () => {
+  const { DateTimeFormat } = Intl;
+  const spy = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone === 'Asia/Kolkata') throw new RangeError('Unknown timeZone');
+    return new DateTimeFormat(locale, options);
+  });
+
+  const text = formatDayAndTime(NOW, 'Asia/Kolkata', NOW);
+  spy.mockRestore();
+
+  expect(text).toBe('Today, 22:30');
+});
