@@ -8,8 +8,16 @@ import { isOnline } from './online';
 import type { ApiMethod, ClientOptions, HttpMethod } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const NO_CONTENT_STATUS = 204;
 
 type UntypedOptions = FetchOptions<object> & ClientOptions;
+
+/** When the connection drops during a body, Expo's fetch on Android resolves with the part read. */
+function isBodyTruncated(data: unknown, { status, headers }: Response): boolean {
+  if (data instanceof ArrayBuffer) return data.byteLength < Number(headers.get('Content-Length'));
+  // A part of a JSON body fails to parse, unless it is empty.
+  return data === undefined && status !== NO_CONTENT_STATUS;
+}
 
 async function sendRequest(
   method: HttpMethod,
@@ -44,6 +52,7 @@ async function sendRequest(
 
   if (response.status === 401) handleRejectedToken(accessToken);
   if (!response.ok) throw createResponseError(response.status, path, error);
+  if (isBodyTruncated(data, response)) throw createConnectionError('network_error', path);
   return data;
 }
 

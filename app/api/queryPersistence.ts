@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, hydrate, type DehydratedState, type Query } from '@tanstack/react-query';
 
+import { chunkedStorage } from '@/lib/chunkedStorage';
+
 import { queryClient } from './queryClient';
 
 declare module '@tanstack/react-query' {
@@ -23,7 +25,7 @@ const CACHE_VERSION = 1;
 const KEY_PREFIX = 'query-cache:';
 const RECENT_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
-// Each query has its own entry, because Android cannot read an entry over 2 MB.
+// Each query has its own entry, so that a change writes only that query.
 function getUserKeyPrefix(userId: string): string {
   return `${KEY_PREFIX}${CACHE_VERSION}:${userId}:`;
 }
@@ -33,14 +35,14 @@ function reportStorageError(error: unknown): void {
 }
 
 async function restoreEntry(storageKey: string): Promise<void> {
-  const serializedState = await AsyncStorage.getItem(storageKey);
+  const serializedState = await chunkedStorage.getItem(storageKey);
   if (serializedState === null) return;
   const dehydratedState: DehydratedState = JSON.parse(serializedState);
   const isExpired = dehydratedState.queries.some(
     ({ meta, state }) =>
       meta?.persistence === 'recent' && Date.now() - state.dataUpdatedAt > RECENT_MAX_AGE_MS,
   );
-  if (isExpired) await AsyncStorage.removeItem(storageKey);
+  if (isExpired) await chunkedStorage.removeItem(storageKey);
   else hydrate(queryClient, dehydratedState, { defaultOptions: { queries: { gcTime: Infinity } } });
 }
 
@@ -51,7 +53,7 @@ export async function restoreQueries(userId: string): Promise<void> {
     storageKeys.map((key) =>
       (key.startsWith(getUserKeyPrefix(userId))
         ? restoreEntry(key)
-        : AsyncStorage.removeItem(key)
+        : chunkedStorage.removeItem(key)
       ).catch(reportStorageError),
     ),
   );
@@ -73,9 +75,9 @@ export function persistQueries(userId: string): () => void {
     if (!event.query.meta?.persistence) return;
     const storageKey = getUserKeyPrefix(userId) + event.query.queryHash;
     if (event.type === 'updated' && event.action.type === 'success') {
-      AsyncStorage.setItem(storageKey, serializeQuery(event.query)).catch(reportStorageError);
+      chunkedStorage.setItem(storageKey, serializeQuery(event.query)).catch(reportStorageError);
     } else if (event.type === 'removed') {
-      AsyncStorage.removeItem(storageKey).catch(reportStorageError);
+      chunkedStorage.removeItem(storageKey).catch(reportStorageError);
     }
   });
 }

@@ -41,6 +41,24 @@ test('a request without an answer times out', async () => {
   expect(await result).toMatchObject({ code: 'timeout' });
 });
 
+test('a PDF that is shorter than its Content-Length is a network error', async () => {
+  fakeApi.addRoute(
+    'get',
+    '/me',
+    async () => new Response('%PDF', { headers: { 'Content-Length': '900' } }),
+  );
+
+  await expect(api.get('/me', { parseAs: 'arrayBuffer' })).rejects.toMatchObject({
+    code: 'network_error',
+  });
+});
+
+test('a JSON response that ends before its first byte is a network error', async () => {
+  fakeApi.addRoute('post', '/registrations', async () => new Response('', { status: 201 }));
+
+  await expect(register()).rejects.toMatchObject({ code: 'network_error' });
+});
+
 test('a write fails offline without sending a request', async () => {
   setOnline(false);
 

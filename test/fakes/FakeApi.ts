@@ -93,7 +93,7 @@ export class FakeApi {
     return route?.handler(recordedRequest, request.signal) ?? new Response(null, { status: 501 });
   };
 
-  private addRoute(method: string, path: string, handler: Handler) {
+  addRoute(method: string, path: string, handler: Handler) {
     this.routes.push({ method, path, handler });
   }
 }
