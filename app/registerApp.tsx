@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { refreshOnlineState } from '@/api/online';
 import { setApiUrl } from '@/config/apiUrl';
 import type { DeviceServices } from '@/device';
 import { SIGNED_IN_AREAS } from '@/navigation/areas';
@@ -9,7 +10,7 @@ import { getAccessToken, restoreSession } from '@/stores/auth';
 import { App } from './App';
 
 async function runBackgroundFetch(device: DeviceServices): Promise<void> {
-  await restoreSession(device);
+  await Promise.all([restoreSession(device), refreshOnlineState()]);
   if (getAccessToken() === null) return;
   const tasks = SIGNED_IN_AREAS.map((area) => area.runBackgroundFetch?.(device));
   // The system suspends the app once this settles, so one failure must not cut the others short.

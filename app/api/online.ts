@@ -8,14 +8,18 @@ function applyNetworkState({ isConnected }: NetworkState): void {
   onlineManager.setOnline(isConnected !== false);
 }
 
+/** A suspended app receives no network events, so call this whenever it resumes. */
+export async function refreshOnlineState(): Promise<void> {
+  applyNetworkState(await getNetworkStateAsync());
+}
+
 /** Feeds the network and foreground states to TanStack Query until the returned function is called. */
 export function watchConnectivity(): () => void {
-  void getNetworkStateAsync().then(applyNetworkState);
+  void refreshOnlineState();
   const networkSubscription = addNetworkStateListener(applyNetworkState);
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
-    // A suspended app receives no network events.
-    if (appState === 'active') void getNetworkStateAsync().then(applyNetworkState);
+    if (appState === 'active') void refreshOnlineState();
   });
   return () => {
     networkSubscription.remove();

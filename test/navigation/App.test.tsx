@@ -70,6 +70,14 @@ test('a deep link opens its screen with its parameters', async () => {
   expect(await screen.findByText('Event event-7')).toBeOnTheScreen();
 });
 
+test('the sign-in redirect opens no screen', async () => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('belltower://auth?code=c&state=s');
+
+  await renderApp();
+
+  expect(await screen.findByText('Hello, Maya Okafor')).toBeOnTheScreen();
+});
+
 test('opening a tab from a stacked screen closes that screen', async () => {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('belltower://events/event-7');
   await renderApp();
