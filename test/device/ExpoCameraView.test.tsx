@@ -1,8 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { ExpoCameraView } from '@/device/expo/ExpoCameraView';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 it('scans only QR codes, with the requested torch state', () => {
   render(<ExpoCameraView isTorchOn onCodeScanned={jest.fn()} />);
@@ -29,4 +31,10 @@ it('reports a camera that cannot start', () => {
   fireEvent(screen.root, 'mountError', { message: 'Camera is in use' });
 
   expect(onError).toHaveBeenCalled();
+});
+
+it('keeps the screen awake', () => {
+  render(<ExpoCameraView isTorchOn={false} onCodeScanned={jest.fn()} />);
+
+  expect(useKeepAwake).toHaveBeenCalled();
 });

@@ -37,3 +37,14 @@ it('sends text unchanged', () => {
 
   expect(socket.send).toHaveBeenCalledWith('{"type":"join"}');
 });
+
+it('closes a socket that opens after it was closed', () => {
+  const { socket, connection, callbacks } = openStubSocket();
+  connection.close();
+  socket.close.mockClear();
+
+  socket.onopen();
+
+  expect(socket.close).toHaveBeenCalled();
+  expect(callbacks.onOpen).not.toHaveBeenCalled();
+});

@@ -1,4 +1,5 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +12,8 @@ export function ExpoCameraView({
   onCodeScanned,
   onError,
 }: CameraViewProps): ReactElement {
+  // Scanning involves no touch, so the phone would lock in the middle of a queue.
+  useKeepAwake();
   return (
     <CameraView
       style={StyleSheet.absoluteFill}

@@ -32,6 +32,10 @@ export class Directory extends Entry {}
 export class File extends Entry {
   static downloadFileAsync = jest.fn();
 
+  create() {
+    this.write('');
+  }
+
   get parentDirectory() {
     return new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
   }
