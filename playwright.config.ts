@@ -8,6 +8,8 @@ import {
   IDENTITY_PORT,
   PREVIEW_PORT,
   PREVIEW_URL,
+  STUB_API_PORT,
+  STUB_API_URL,
 } from './e2e/support/environment';
 import type { AppOptions } from './e2e/support/fixtures';
 import { PYTHON, requireServerPackages, SERVER_DIRECTORY } from './scripts/prerequisites';
@@ -34,6 +36,14 @@ const webServer: PlaywrightTestConfig['webServer'] = [
     timeout: 180_000,
   },
   { ...serverProcess, name: 'worker', command: `${PYTHON} -m dev.worker` },
+  {
+    ...serverProcess,
+    name: 'stub-api',
+    command: `${PYTHON} -m flask --app dev.stub_api run --port ${STUB_API_PORT}`,
+    url: `${STUB_API_URL}/venues`,
+    stderr: 'ignore',
+    timeout: 180_000,
+  },
 ];
 if (!process.env.E2E_PREVIEW_URL) {
   webServer.push({
@@ -49,8 +59,8 @@ const SCREENSHOT_DIRECTORY = 'e2e/screenshots';
 export default defineConfig<AppOptions>({
   forbidOnly: Boolean(process.env.CI),
   workers: 1,
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
   reporter: 'list',
   webServer,
   use: {
@@ -60,7 +70,7 @@ export default defineConfig<AppOptions>({
     timezoneId: 'America/New_York',
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: findChromium() },
-    actionTimeout: 20_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -8,6 +8,8 @@ const basePort = getPort('E2E_BASE_PORT', 8900);
 export const API_PORT = basePort;
 export const IDENTITY_PORT = basePort + 1;
 export const API_URL = `http://localhost:${API_PORT}`;
+export const STUB_API_PORT = basePort + 3;
+export const STUB_API_URL = `http://127.0.0.1:${STUB_API_PORT}`;
 
 /** E2E_PREVIEW_URL names a running Metro. Without it, the tests serve an exported build. */
 export const PREVIEW_URL = process.env.E2E_PREVIEW_URL ?? `http://localhost:${basePort + 2}`;

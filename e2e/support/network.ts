@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 
-import { API_URL } from './environment';
+import { API_URL, STUB_API_URL } from './environment';
 
 type PathPattern = string | RegExp;
 
@@ -62,4 +62,13 @@ export function failRequests(
       json: { error, message: `Forced failure with status=${status}`, fields: {}, details },
     }),
   );
+}
+
+/** Sends POST requests for `path` to server/dev/stub_api.py, which refuses them with `errorCode`. */
+export function redirectPostsToStub(page: Page, path: string, errorCode: string) {
+  return interceptRequests(page, path, async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    const headers = { ...route.request().headers(), 'Stub-Error': errorCode };
+    return route.fulfill({ response: await route.fetch({ url: STUB_API_URL + path, headers }) });
+  });
 }
