@@ -29,6 +29,15 @@ const productionZone = {
   message: 'Production code must work with dev/ and the tests deleted.',
 };
 
+const MISSING_IN_HERMES = [
+  ...['toSorted', 'union', 'intersection', 'difference'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'crypto' },
+];
+
 module.exports = defineConfig([
   {
     ignores: [
@@ -89,6 +98,18 @@ module.exports = defineConfig([
     files: ['{app,dev,scripts}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['app/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((member) => ({
+          ...member,
+          message: 'Chromium and Node have it, but Hermes on a phone does not.',
+        })),
+      ],
     },
   },
   {

@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -37,6 +41,7 @@ function createProject(platform) {
       '<rootDir>/test/setup/nativeModules.ts',
       '<rootDir>/test/setup/modal.ts',
       '<rootDir>/test/setup/statusBar.ts',
+      '<rootDir>/test/setup/testingLibrary.ts',
     ],
   };
 }
@@ -47,5 +52,8 @@ process.env.TZ = 'Asia/Seoul';
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also pays for transpiling React Native's lazily loaded modules.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // The default leaves a core idle, which on a two-core machine is half of it.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  workerIdleMemoryLimit: '1.5GB',
 };

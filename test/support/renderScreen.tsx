@@ -1,6 +1,6 @@
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { CurrentUserContext, type CurrentUser } from '@/api/currentUser';
@@ -35,7 +35,7 @@ export async function renderScreen(
     else onGoBack();
   }
 
-  render(
+  await renderAsync(
     <AppProviders device={device}>
       <CurrentUserContext value={user}>
         <NavigationContainer onUnhandledAction={recordAction}>
