@@ -8,6 +8,7 @@ from pydantic import AfterValidator, Field, StrictBool
 
 from belltower.models.enums import Role
 from belltower.schemas.base import Page, PageQuery, RequestModel, ResponseModel, SearchQuery
+from belltower.text import normalize_line
 
 MAX_NAME_LENGTH = 120
 MAX_EMAIL_LENGTH = 254
@@ -27,12 +28,14 @@ def _normalize_email(email: str) -> str:
     return email.lower()
 
 
-def _collapse_whitespace(name: str) -> str:
-    return " ".join(name.split())
+def _normalize_name(name: str) -> str:
+    if not (normalized_name := normalize_line(name)):
+        raise ValueError("name has only control characters")
+    return normalized_name
 
 
 UserName = Annotated[
-    str, Field(min_length=1, max_length=MAX_NAME_LENGTH), AfterValidator(_collapse_whitespace)
+    str, Field(min_length=1, max_length=MAX_NAME_LENGTH), AfterValidator(_normalize_name)
 ]
 EmailAddress = Annotated[str, Field(max_length=MAX_EMAIL_LENGTH), AfterValidator(_normalize_email)]
 

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from belltower.models.enums import Role
 from belltower.models.school import School
 from belltower.schemas.users import MAX_NAME_LENGTH
+from belltower.text import normalize_line
 
 ENTRA_ORG_CLAIM = "tid"
 SCHOOL_ACCOUNT_ROLES = (Role.STAFF, Role.STUDENT)
@@ -30,7 +31,7 @@ def get_member_identity(school: School, claims: Claims) -> MemberIdentity | None
     # Some non-ASCII letters, such as the Kelvin sign, have an ASCII lower case.
     if not (local_part and email.isascii() and domain.lower() in school.allowed_domains):
         return None
-    name = " ".join(_get_text(claims, "name").split())[:MAX_NAME_LENGTH]
+    name = normalize_line(_get_text(claims, "name"))[:MAX_NAME_LENGTH]
     return MemberIdentity(str(claims["sub"]), email.lower(), name or local_part.lower())
 
 

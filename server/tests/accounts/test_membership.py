@@ -64,3 +64,7 @@ def test_entra_address_is_the_preferred_username():
 )
 def test_entra_guest_or_outsider_is_no_member(claims):
     assert get_member_identity(ENTRA_SCHOOL, ENTRA_CLAIMS | claims) is None
+
+
+def test_control_characters_are_removed_from_the_name():
+    assert get_google_identity(name="Ma\x00ya\t\u202eOkafor").name == "Maya Okafor"

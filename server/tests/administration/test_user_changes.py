@@ -123,3 +123,13 @@ def test_update_without_change_has_no_effect(store, student_client, update_user)
 
 def test_user_of_another_school_is_not_found(other_factory, update_user):
     assert get_error(update_user(other_factory.create_user(), role="staff")) == (404, "not_found")
+
+
+def test_control_characters_are_removed_from_a_name(admin_client):
+    response = admin_client.post("/users", json=PARENT_BODY | {"name": "Da\x1bna \u202eOkafor"})
+
+    assert response.json["name"] == "Dana Okafor"
+
+
+def test_name_of_only_control_characters_is_refused(admin_client):
+    assert admin_client.post("/users", json=PARENT_BODY | {"name": "\x1b"}).status_code == 422

@@ -16,6 +16,7 @@ CSV_VARIANTS = {
     "title_and_empty_rows": "Room\nExported Monday, 9am\n,,,\n" + CLEAN_CSV + "\n,,,\n",
     "synonyms_in_another_order": "LONGITUDE,Latitude (deg),Room *,Seats,Level\n-74.1,40.7,Café,9,1",
     "spaces_and_quotes": 'name, floor, lat, lng\n "Cafe\u0301", 1.0, "40,7", \u221274.1',
+    "control_characters": CLEAN_CSV.replace("Café", "Ca\x1bf\u202eé"),
     "repeated_header": CLEAN_CSV + "name,floor,lat,lng\n",
     "untitled_row_numbers": ",name,floor,lat,lng\n0,Café,1,40.7,-74.1",
 }

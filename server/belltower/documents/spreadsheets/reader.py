@@ -22,6 +22,7 @@ from belltower.documents.spreadsheets.header import (
     match_header,
     resolve_cell_indexes,
 )
+from belltower.text import normalize_line
 
 MAX_FILE_BYTES = 5 * 1024 * 1024
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -135,4 +136,4 @@ def _read_value(row: RawRow, indexes: Sequence[int], column: Column) -> str:
     if column.is_numeric and (whole_number := WHOLE_NUMBER.fullmatch(text)):
         return whole_number[1].replace("\N{MINUS SIGN}", "-")
     lines = text.splitlines() if column.is_multiline else [text]
-    return "\n".join(" ".join(line.split()) for line in lines).strip()
+    return "\n".join(map(normalize_line, lines)).strip()
