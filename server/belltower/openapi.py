@@ -35,7 +35,15 @@ def build_openapi_document() -> JsonObject:
     document["components"]["schemas"]["ErrorResponse"] = ErrorResponse.model_json_schema()
     _describe_socket_frames(document)
     _describe_operations(app, document)
+    _require_described_objects(document)
     return document
+
+
+def _require_described_objects(document: JsonObject) -> None:
+    """APIFlask writes an empty schema, without an error, for a model that nests another twice."""
+    for name, schema in document["components"]["schemas"].items():
+        if schema.get("type") == "object" and not schema.get("properties"):
+            raise ValueError(f"schema={name} has no properties; give each nested use its own class")
 
 
 def _describe_socket_frames(document: JsonObject) -> None:
