@@ -1,5 +1,9 @@
 """Refusals whose cause the user can correct."""
 
+# The exit statuses with which the image converter reports the cause of an ImageError.
+EXIT_UNREADABLE = 3
+EXIT_TOO_MANY_PIXELS = 4
+
 
 class DocumentError(Exception):
     """`code` identifies the cause; `user_message` is shown to the user unchanged."""

@@ -6,11 +6,11 @@ from io import BytesIO
 
 from PIL import Image, ImageCms, ImageOps
 
+from belltower.documents.errors import EXIT_TOO_MANY_PIXELS, EXIT_UNREADABLE
+
 MAX_PIXEL_COUNT = 50_000_000
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
-EXIT_UNREADABLE = 3
-EXIT_TOO_MANY_PIXELS = 4
 
 
 def convert_image(content: bytes, max_side_pixels: int) -> bytes:

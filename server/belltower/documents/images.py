@@ -6,10 +6,7 @@ import threading
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image
-
-from belltower.documents import image_converter
-from belltower.documents.errors import ImageError
+from belltower.documents.errors import EXIT_TOO_MANY_PIXELS, EXIT_UNREADABLE, ImageError
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
 CONVERSION_TIMEOUT_SECONDS = 12
@@ -31,6 +28,11 @@ def process_image(content: bytes, max_side_pixels: int) -> ProcessedImage:
     The result is a PNG if the input is one or has transparency, otherwise a JPEG.
     Raises ImageError if `content` is unreadable or over a limit.
     """
+    # Imported on first use, to keep Pillow out of an idle worker's memory.
+    from PIL import Image
+
+    from belltower.documents import image_converter
+
     if len(content) > MAX_IMAGE_BYTES:
         raise ImageError("file_too_large", "This image is larger than 10 MB. Choose a smaller one.")
     # Decoding 50 megapixels takes hundreds of megabytes and seconds of CPU. One child process at
@@ -55,11 +57,11 @@ def process_image(content: bytes, max_side_pixels: int) -> ProcessedImage:
 
 
 def _check_exit_status(result: subprocess.CompletedProcess[bytes]) -> None:
-    if result.returncode == image_converter.EXIT_TOO_MANY_PIXELS:
+    if result.returncode == EXIT_TOO_MANY_PIXELS:
         raise ImageError(
             "too_many_pixels", "This image has more than 50 megapixels. Choose a smaller one."
         )
-    if result.returncode == image_converter.EXIT_UNREADABLE:
+    if result.returncode == EXIT_UNREADABLE:
         raise ImageError(
             "unreadable_image", "We couldn't open this image. Choose a JPEG, PNG or WebP file."
         )

@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import Row, insert, select
 
 from belltower.database import db_session
-from belltower.documents.fonts import find_unsupported_characters
 from belltower.errors import ConflictError
 from belltower.models.certificate import Certificate
 from belltower.models.enums import CertificateType, NotificationKind
@@ -74,6 +73,9 @@ def _load_seat_holders(event: Event) -> Sequence[SeatHolder]:
 def _find_skip_reason(
     holder: SeatHolder, certificate_type: CertificateType
 ) -> CertificateSkipReason | None:
+    # Imported on first use, to keep the PDF libraries out of an idle worker's memory.
+    from belltower.documents.fonts import find_unsupported_characters
+
     if holder.certificate_id is not None:
         return CertificateSkipReason.ALREADY_ISSUED
     if holder.deleted_at is not None:

@@ -7,8 +7,6 @@ from uuid import UUID
 from sqlalchemy import Row, Select, select
 
 from belltower.database import db_session, release_connection
-from belltower.documents.certificates import CertificateDocument, render_certificate_pdf
-from belltower.documents.fonts import find_unsupported_characters
 from belltower.errors import ConflictError, NotFoundError
 from belltower.models.certificate import Certificate
 from belltower.models.event import Event
@@ -64,6 +62,10 @@ def get_certificate(user: User, certificate_id: UUID) -> CertificateDetail:
 
 def render_certificate(user: User, certificate_id: UUID) -> tuple[str, bytes]:
     """Return the file's title and the PDF."""
+    # Imported on first use, to keep the PDF libraries out of an idle worker's memory.
+    from belltower.documents.certificates import CertificateDocument, render_certificate_pdf
+    from belltower.documents.fonts import find_unsupported_characters
+
     enforce_rate_limit(DOWNLOAD_LIMIT, user.id)
     row = _load_readable_row(user, certificate_id)
     release_connection()

@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 
 from belltower.database import begin_transaction, db_session
-from belltower.documents.sign_in_slips import SignInSlip, render_sign_in_slips_pdf
 from belltower.errors import ConflictError
 from belltower.models.audit_entry import AuditAction
 from belltower.models.enums import Role
@@ -45,6 +44,9 @@ def count_slip_recipients() -> SignInSlipCounts:
 
 def print_sign_in_slips(admin: User, *, replace_existing_codes: bool) -> bytes:
     """Issue a code to each parent and attendee who is not signed in, and return the PDF."""
+    # Imported on first use, to keep the PDF libraries out of an idle worker's memory.
+    from belltower.documents.sign_in_slips import SignInSlip, render_sign_in_slips_pdf
+
     enforce_rate_limit(SLIP_PRINTING_LIMIT, admin.id)
     school = admin.school
     # Committing before rendering releases the users' row locks and the connection.
