@@ -165,3 +165,20 @@ test('dragging the panel down closes it', async ({ openApp }) => {
 
   await expect(panel).toBeHidden();
 });
+
+test('a long result list scrolls to its last venue', async ({ createUser, openApp }) => {
+  const admin = await createUser(ADMIN_OPTIONS);
+  for (let roomNumber = 100; roomNumber <= 210; roomNumber++) {
+    const body = { name: `Room ${roomNumber}`, building: '', floor: '', notes: '', lat: 1, lng: 1 };
+    await admin.api.post('/venues', { body });
+  }
+  const page = await openApp(admin, { path: '/map' });
+  await getMapSearchField(page).fill('room');
+
+  await page.mouse.move(200, 400);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('Room 210')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
+});

@@ -2,12 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import { listDisplayedMessages, type ChatHistory, type ChatMessage } from '@/api/chatHistory';
 import { hasFeature, useCurrentUser } from '@/api/currentUser';
 import { useIsOnline } from '@/api/online';
-import { EmptyState } from '@/components/feedback/EmptyState';
+import { EmptyPage } from '@/components/feedback/EmptyPage';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryState } from '@/components/feedback/QueryState';
 import { useOutboxStore } from '@/stores/chatOutbox';
@@ -55,11 +54,7 @@ export function Conversation({
         skeleton={<ConversationSkeleton />}
         errorTitle="Couldn’t load the messages"
       >
-        {() => (
-          <ScrollView contentContainerClassName="grow">
-            <EmptyState {...(hasChat ? EMPTY_CHAT : EMPTY_ANNOUNCEMENTS)} />
-          </ScrollView>
-        )}
+        {() => <EmptyPage {...(hasChat ? EMPTY_CHAT : EMPTY_ANNOUNCEMENTS)} />}
       </QueryState>
     );
   }

@@ -10,8 +10,6 @@ import { SearchResultsPanel } from './SearchResultsPanel';
 import type { MapSelection } from './useMapSelection';
 import { useVenueSearch } from './useVenueSearch';
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
-
 interface MapSearchProps {
   venues: readonly Venue[];
   selection: MapSelection | null;
@@ -20,8 +18,8 @@ interface MapSearchProps {
   onHeightChange: (height: number) => void;
 }
 
-/** Owns the query, so that a keystroke does not render the map. */
-export function MapSearch({
+/** Owns the query, so that a keystroke renders neither the map nor the keyboard animation. */
+function SearchContent({
   venues,
   selection,
   onSelectionChange,
@@ -52,32 +50,38 @@ export function MapSearch({
   }
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-0">
-      <KeyboardAvoidingView
-        behavior="padding"
-        automaticOffset
-        pointerEvents="box-none"
-        style={styles.fill}
-      >
-        <View pointerEvents="box-none" style={{ paddingTop: topInset }} onLayout={reportHeight}>
-          <SearchField
-            isFloating
-            label="Search rooms, halls and buildings"
-            className="mx-page my-3"
-            value={query}
-            onChangeText={changeQuery}
-            onFocus={openResults}
-          />
-        </View>
-        {isOpen && (
-          <SearchResultsPanel
-            query={query}
-            results={results}
-            onVenuePress={selectVenue}
-            onClose={() => onSelectionChange(null)}
-          />
-        )}
-      </KeyboardAvoidingView>
-    </View>
+    <>
+      <View pointerEvents="box-none" style={{ paddingTop: topInset }} onLayout={reportHeight}>
+        <SearchField
+          isFloating
+          label="Search rooms, halls and buildings"
+          className="mx-page my-3"
+          value={query}
+          onChangeText={changeQuery}
+          onFocus={openResults}
+        />
+      </View>
+      {isOpen && (
+        <SearchResultsPanel
+          query={query}
+          results={results}
+          onVenuePress={selectVenue}
+          onClose={() => onSelectionChange(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function MapSearch(props: MapSearchProps): ReactElement {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <SearchContent {...props} />
+    </KeyboardAvoidingView>
   );
 }

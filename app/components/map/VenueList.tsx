@@ -26,6 +26,7 @@ const VenueRow = memo(function VenueRow({ venue, subtitle, onPress }: VenueRowPr
       icon={venue.building ? DoorIcon : MapPinIcon}
       title={venue.name}
       subtitle={subtitle}
+      hasChevron={false}
       onPress={() => onPress(venue)}
     />
   );

@@ -8,6 +8,7 @@ import { hasFeature, useCurrentUser } from '@/api/currentUser';
 import { useVenuesQuery } from '@/api/venues';
 import { PlanForm } from '@/components/campusAdmin/PlanForm';
 import { usePlanUpload } from '@/components/campusAdmin/usePlanUpload';
+import { EmptyPage } from '@/components/feedback/EmptyPage';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryState } from '@/components/feedback/QueryState';
@@ -41,15 +42,13 @@ function PlanUploadPrompt(): ReactElement {
 function MapDisabledState(): ReactElement {
   const navigation = useNavigation();
   return (
-    <ScrollContent className="">
-      <EmptyState
-        icon={MapTrifoldIcon}
-        tone="neutral"
-        title="The map is turned off"
-        message="Turn it on to manage the campus plan."
-        action={{ label: 'Open features', onPress: () => navigation.navigate('AdminFeatures') }}
-      />
-    </ScrollContent>
+    <EmptyPage
+      icon={MapTrifoldIcon}
+      tone="neutral"
+      title="The map is turned off"
+      message="Turn it on to manage the campus plan."
+      action={{ label: 'Open features', onPress: () => navigation.navigate('AdminFeatures') }}
+    />
   );
 }
 
