@@ -18,6 +18,8 @@ class Notification(SchoolOwned, Base):
         Index(None, "user_id", "created_at", "id"),
     )
 
+    # The key to the user implies the school, and an announcement inserts thousands of rows.
+    school_id: Mapped[UUID] = mapped_column(sort_order=-1)
     user_id: Mapped[UUID]
     kind: Mapped[NotificationKind]
     title: Mapped[str]

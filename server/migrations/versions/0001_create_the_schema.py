@@ -877,9 +877,6 @@ def upgrade() -> None:
             name=op.f("fk_notification_event_id_school_id"),
         ),
         sa.ForeignKeyConstraint(
-            ["school_id"], ["school.id"], name=op.f("fk_notification_school_id")
-        ),
-        sa.ForeignKeyConstraint(
             ["user_id", "school_id"],
             ["user_account.id", "user_account.school_id"],
             name=op.f("fk_notification_user_id_school_id"),
