@@ -44,6 +44,7 @@ class Event(SchoolOwned, Base):
         CheckConstraint("taken_seat_count BETWEEN 0 AND capacity", "seats_within_capacity"),
         CheckConstraint("waitlisted_count >= 0", "waitlisted_count_range"),
         Index(None, "school_id", "status", "start_at", "id"),
+        Index(None, "school_id", "start_at", "id"),
     )
 
     title: Mapped[str]

@@ -21,6 +21,9 @@ class User(SchoolOwned, Base):
         CheckConstraint("role = 'staff' OR NOT is_admin", "admin_is_staff"),
         Index(None, "school_id", "name", "id"),
         Index(
+            "ix_user_account_undeleted", "school_id", postgresql_where=text("deleted_at IS NULL")
+        ),
+        Index(
             "ix_user_account_pending_deletion",
             "school_id",
             "deletion_requested_at",

@@ -47,7 +47,8 @@ def list_users(query: UserListQuery) -> UserPage:
     rows, next_cursor = fetch_page(
         _select_user_details().where(*conditions), [User.name, User.id], query.cursor
     )
-    total_count = db_session.execute(select(func.count(User.id)).where(*conditions)).scalar_one()
+    # Without a column, an unfiltered count needs only the index.
+    total_count = db_session.scalar(select(func.count()).select_from(User).where(*conditions))
     return UserPage(items=rows, next_cursor=next_cursor, total_count=total_count)
 
 

@@ -165,6 +165,13 @@ def upgrade() -> None:
         ["school_id", "name", "id"],
         unique=False,
     )
+    op.create_index(
+        "ix_user_account_undeleted",
+        "user_account",
+        ["school_id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
     op.create_table(
         "venue",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -384,6 +391,12 @@ def upgrade() -> None:
     op.create_index(op.f("ix_event_category_id"), "event", ["category_id"], unique=False)
     op.create_index(op.f("ix_event_cover_image_id"), "event", ["cover_image_id"], unique=False)
     op.create_index(op.f("ix_event_created_by"), "event", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_event_school_id_start_at_id"),
+        "event",
+        ["school_id", "start_at", "id"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_event_school_id_status_start_at_id"),
         "event",
@@ -944,6 +957,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_event_venue_id"), table_name="event")
     op.drop_index(op.f("ix_event_series_id"), table_name="event")
     op.drop_index(op.f("ix_event_school_id_status_start_at_id"), table_name="event")
+    op.drop_index(op.f("ix_event_school_id_start_at_id"), table_name="event")
     op.drop_index(op.f("ix_event_created_by"), table_name="event")
     op.drop_index(op.f("ix_event_cover_image_id"), table_name="event")
     op.drop_index(op.f("ix_event_category_id"), table_name="event")
@@ -956,6 +970,11 @@ def downgrade() -> None:
     op.drop_index("uq_venue_name_building_floor", table_name="venue")
     op.drop_index(op.f("ix_venue_school_id_name_id"), table_name="venue")
     op.drop_table("venue")
+    op.drop_index(
+        "ix_user_account_undeleted",
+        table_name="user_account",
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
     op.drop_index(op.f("ix_user_account_school_id_name_id"), table_name="user_account")
     op.drop_index(
         "ix_user_account_pending_deletion",
