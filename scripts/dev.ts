@@ -4,7 +4,6 @@ import { networkInterfaces } from 'node:os';
 import { concurrently } from 'concurrently';
 
 import {
-  exitWithMessage,
   getDatabaseUrl,
   getPort,
   PYTHON,
@@ -52,9 +51,8 @@ async function startDevelopment(): Promise<void> {
     cwd: SERVER_DIRECTORY,
     stdio: 'inherit',
   });
-  if (preparation.status !== 0) {
-    exitWithMessage('The development database could not be prepared: check DATABASE_URL.');
-  }
+  // dev.prepare has printed the reason.
+  if (preparation.status !== 0) process.exit(1);
 
   console.log(`API: ${apiUrl}\nBrowser preview: http://localhost:${ports.PREVIEW_PORT}`);
   const { result } = concurrently(

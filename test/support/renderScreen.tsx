@@ -1,6 +1,6 @@
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { renderAsync } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { CurrentUserContext, type CurrentUser } from '@/api/currentUser';
@@ -35,7 +35,7 @@ export async function renderScreen(
     else onGoBack();
   }
 
-  await renderAsync(
+  render(
     <AppProviders device={device}>
       <CurrentUserContext value={user}>
         <NavigationContainer onUnhandledAction={recordAction}>
@@ -46,5 +46,7 @@ export async function renderScreen(
       </CurrentUserContext>
     </AppProviders>,
   );
+  // Applies what the first effects read asynchronously, such as a permission's status.
+  await act(async () => {});
   return { device, onNavigate, onGoBack };
 }
