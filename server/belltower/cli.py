@@ -12,8 +12,8 @@ from belltower.errors import ApiError
 from belltower.jobs import run_worker
 from belltower.models.enums import Role
 from belltower.production import create_production_app
-from belltower.services import school_setup
-from belltower.services.schools import SchoolConfiguration
+from belltower.services.administration import school_setup
+from belltower.services.administration.schools import SchoolConfiguration
 from belltower.settings import get_settings
 
 

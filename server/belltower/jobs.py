@@ -10,9 +10,9 @@ from flask import Flask
 
 from belltower.clock import get_current_time
 from belltower.database import begin_transaction
-from belltower.services.credential_expiry import delete_expired_credentials
-from belltower.services.deletion_reminders import remind_admins_of_deletion_requests
-from belltower.services.event_completion import complete_event, list_ended_events
+from belltower.services.accounts.credential_expiry import delete_expired_credentials
+from belltower.services.accounts.deletion_reminders import remind_admins_of_deletion_requests
+from belltower.services.events.event_completion import complete_event, list_ended_events
 from belltower.services.rate_limits import delete_expired_counters
 
 Job = Callable[[], None]

@@ -10,7 +10,7 @@ from belltower.database import db_session, scope_to_school
 from belltower.models.enums import Role
 from belltower.models.user import User
 from belltower.schemas.base import RequestModel
-from belltower.services.auth_sessions import SCHOOL_SIGN_IN_LIFETIME, issue_access_token
+from belltower.services.accounts.auth_sessions import SCHOOL_SIGN_IN_LIFETIME, issue_access_token
 from dev.push_sender import FakePushSender
 from dev.schools import create_sample_school
 

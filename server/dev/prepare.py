@@ -7,7 +7,7 @@ from sqlalchemy.exc import OperationalError
 
 from belltower.database import begin_transaction, db_session
 from belltower.models.school import School
-from belltower.services.schools import list_schools
+from belltower.services.administration.schools import list_schools
 from dev.app import create_development_app
 from dev.databases import create_database, drop_database
 from dev.seed import seed_database

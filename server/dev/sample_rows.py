@@ -21,8 +21,8 @@ from belltower.models.notification import Notification
 from belltower.models.registration import Registration, RegistrationStatus
 from belltower.models.user import User
 from belltower.models.venue import Venue
-from belltower.services.chat_posting import post_message
-from belltower.services.registrations import add_registration
+from belltower.services.chat.chat_posting import post_message
+from belltower.services.registration.registrations import add_registration
 
 RowT = TypeVar("RowT")
 

@@ -1,6 +1,6 @@
 from belltower.models.enums import Role
 from belltower.models.school import School
-from belltower.services.schools import SchoolConfiguration, create_school
+from belltower.services.administration.schools import SchoolConfiguration, create_school
 
 
 def create_sample_school(name: str, domain: str, issuer: str) -> School:

@@ -17,6 +17,6 @@ class Channel(SchoolOwned, Base):
         Index(None, "school_id", "last_activity_at", "id"),
     )
 
-    # Changes only under the row lock that `services.channel_log.lock_channel` takes.
+    # Changes only under the row lock that `services.chat.channel_log.lock_channel` takes.
     last_sequence: Mapped[int] = mapped_column(default=0)
     last_activity_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -56,7 +56,7 @@ class Event(SchoolOwned, Base):
     status: Mapped[EventStatus] = mapped_column(default=EventStatus.DRAFT)
     cancellation_reason: Mapped[str | None]
     capacity: Mapped[int | None]
-    # Both counts change only under the row lock that `services.seats.lock_event` takes.
+    # Both counts change only under the row lock that `lock_event` takes.
     taken_seat_count: Mapped[int] = mapped_column(default=0)
     waitlisted_count: Mapped[int] = mapped_column(default=0)
     # NULL opens registration at publication, and closes it when the event ends.

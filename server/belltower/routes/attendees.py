@@ -12,7 +12,7 @@ from belltower.schemas.attendees import (
     BulkCompletionResult,
     CompletionUpdate,
 )
-from belltower.services import attendee_export, attendees, completion_marks
+from belltower.services.checkin import attendee_export, attendees, completion_marks
 from belltower.web.access import Access, get_current_user, require_access
 from belltower.web.files import CSV_MEDIA_TYPE, declare_file_output, send_attachment
 

@@ -2,7 +2,7 @@ from apiflask import APIBlueprint
 
 from belltower.schemas.audit_log import AuditLogPage
 from belltower.schemas.base import PageQuery
-from belltower.services import audit_log
+from belltower.services.administration import audit_log
 from belltower.web.access import Access, require_access
 
 blueprint = APIBlueprint("audit_log", __name__)

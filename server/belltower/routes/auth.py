@@ -8,7 +8,12 @@ from belltower.schemas.auth import (
     TokenRequest,
     TokenResponse,
 )
-from belltower.services import auth_sessions, authorization_codes, school_sign_in, sign_in_codes
+from belltower.services.accounts import (
+    auth_sessions,
+    authorization_codes,
+    school_sign_in,
+    sign_in_codes,
+)
 from belltower.web.access import Access, get_current_auth_session_id, require_access
 
 MAX_BODY_BYTES = 4096

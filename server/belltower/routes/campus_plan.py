@@ -4,7 +4,7 @@ from belltower.documents.images import MAX_IMAGE_BYTES
 from belltower.models.enums import Feature
 from belltower.schemas.campus_plan import CampusPlanDetail, PlanBoundsInput
 from belltower.schemas.uploads import FileUpload
-from belltower.services import campus_plan
+from belltower.services.campus import campus_plan
 from belltower.web.access import Access, require_access
 from belltower.web.files import MULTIPART_OVERHEAD_BYTES
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from belltower.schemas.categories import CategoryDetail, CategoryInput, CategoryPage
-from belltower.services import categories
+from belltower.services.campus import categories
 from belltower.web.access import Access, require_access
 
 blueprint = APIBlueprint("categories", __name__)

@@ -7,7 +7,10 @@ from apiflask import APIBlueprint
 from flask import Response, make_response, render_template, request
 
 from belltower.errors import ApiError, RateLimitedError
-from belltower.services.certificate_verification import VerifiedCertificate, verify_certificate
+from belltower.services.certification.certificate_verification import (
+    VerifiedCertificate,
+    verify_certificate,
+)
 from belltower.web.access import Access, require_access
 
 blueprint = APIBlueprint("certificate_verification", __name__, enable_openapi=False)

@@ -10,7 +10,7 @@ from belltower.schemas.certificates import (
     CertificateIssueResult,
     CertificatePage,
 )
-from belltower.services import certificate_issuing, certificates
+from belltower.services.certification import certificate_issuing, certificates
 from belltower.web.access import Access, get_current_user, require_access
 from belltower.web.files import PDF_MEDIA_TYPE, declare_file_output, send_attachment
 

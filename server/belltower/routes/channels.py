@@ -11,7 +11,7 @@ from belltower.schemas.channels import (
     ChannelUnreadCountPage,
     ReadMarkUpdate,
 )
-from belltower.services import channel_members, channel_queries, chat_moderation
+from belltower.services.chat import channel_members, channel_queries, chat_moderation
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("channels", __name__)

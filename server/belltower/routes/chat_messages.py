@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 
 from belltower.models.enums import Feature
 from belltower.schemas.chat_messages import ChatMessageDetail, ChatMessagePage, ChatMessageQuery
-from belltower.services import chat_history, chat_moderation, chat_posting
+from belltower.services.chat import chat_history, chat_moderation, chat_posting
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("chat_messages", __name__)

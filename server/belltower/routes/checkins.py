@@ -9,7 +9,7 @@ from belltower.schemas.attendees import (
     WalkInCreate,
 )
 from belltower.schemas.checkins import ScanSyncRequest, ScanSyncResponse
-from belltower.services import checkin_conflicts, checkins, walk_ins
+from belltower.services.checkin import checkin_conflicts, checkins, walk_ins
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("checkins", __name__)

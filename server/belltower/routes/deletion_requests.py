@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 
 from belltower.schemas.base import PageQuery
 from belltower.schemas.deletion_requests import DeletionRequest, DeletionRequestPage
-from belltower.services import deletion_requests
+from belltower.services.accounts import deletion_requests
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("deletion_requests", __name__)

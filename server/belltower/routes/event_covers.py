@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from belltower.documents.images import MAX_IMAGE_BYTES
 from belltower.schemas.event_editing import UploadedCover
 from belltower.schemas.uploads import FileUpload
-from belltower.services import event_covers
+from belltower.services.events import event_covers
 from belltower.web.access import Access, get_current_user, require_access
 from belltower.web.files import MULTIPART_OVERHEAD_BYTES
 

@@ -12,7 +12,7 @@ from belltower.schemas.event_editing import (
     EventUpdate,
 )
 from belltower.schemas.events import EventDetail, EventPage
-from belltower.services import event_copies, event_editing, event_lifecycle, event_overview
+from belltower.services.events import event_copies, event_editing, event_lifecycle, event_overview
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("event_editing", __name__)

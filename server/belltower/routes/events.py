@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from belltower.schemas.events import EventDetail, EventListQuery, EventPage
-from belltower.services import event_queries
+from belltower.services.events import event_queries
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("events", __name__)

@@ -2,7 +2,7 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from belltower.schemas.me import CurrentUser, CurrentUserUpdate, PersonalDataExport
-from belltower.services import personal_data_export, preferences
+from belltower.services.accounts import personal_data_export, preferences
 from belltower.web.access import Access, get_current_user, require_access
 from belltower.web.files import send_attachment
 

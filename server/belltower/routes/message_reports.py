@@ -6,7 +6,7 @@ from apiflask import APIBlueprint
 
 from belltower.schemas.base import PageQuery
 from belltower.schemas.message_reports import MessageReportCreate, MessageReportPage
-from belltower.services import message_reports, report_review
+from belltower.services.chat import message_reports, report_review
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("message_reports", __name__)

@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 
 from belltower.schemas.base import PageQuery
 from belltower.schemas.notifications import InboxPage, InboxReadRequest, PushTokenUpdate
-from belltower.services import inbox, push_tokens
+from belltower.services.notification import inbox, push_tokens
 from belltower.web.access import (
     Access,
     get_current_auth_session_id,

@@ -16,7 +16,7 @@ blueprint = APIBlueprint("printouts", __name__)
 @require_access(Access.STAFF)
 @declare_file_output(blueprint, PDF_MEDIA_TYPE)
 def export_attendee_list(event_id: UUID) -> Response:
-    from belltower.services import printouts
+    from belltower.services.checkin import printouts
 
     title, content = printouts.export_attendee_list(get_current_user(), event_id)
     return send_attachment(content, PDF_MEDIA_TYPE, title, "pdf")
@@ -26,7 +26,7 @@ def export_attendee_list(event_id: UUID) -> Response:
 @require_access(Access.STAFF)
 @declare_file_output(blueprint, PDF_MEDIA_TYPE)
 def export_tickets(event_id: UUID) -> Response:
-    from belltower.services import printouts
+    from belltower.services.checkin import printouts
 
     title, content = printouts.export_tickets(get_current_user(), event_id)
     return send_attachment(content, PDF_MEDIA_TYPE, title, "pdf")
@@ -37,7 +37,7 @@ def export_tickets(event_id: UUID) -> Response:
 @blueprint.input(HostScheduleQuery, location="query", arg_name="query")
 @declare_file_output(blueprint, PDF_MEDIA_TYPE)
 def export_host_schedules(event_id: UUID, query: HostScheduleQuery) -> Response:
-    from belltower.services import printouts
+    from belltower.services.checkin import printouts
 
     title, content = printouts.export_host_schedules(get_current_user(), event_id, query.host_name)
     return send_attachment(content, PDF_MEDIA_TYPE, title, "pdf")

@@ -9,7 +9,7 @@ from belltower.schemas.registrations import (
     RegistrationSummary,
     RegistrationUpdate,
 )
-from belltower.services import registration_queries, registrations
+from belltower.services.registration import registration_queries, registrations
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("registrations", __name__)

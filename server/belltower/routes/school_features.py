@@ -2,7 +2,7 @@ from apiflask import APIBlueprint
 
 from belltower.schemas.school_features import SchoolFeaturesUpdate
 from belltower.schemas.schools import SchoolDetail
-from belltower.services import school_features
+from belltower.services.administration import school_features
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("school_features", __name__)

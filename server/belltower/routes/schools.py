@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 
 from belltower.schemas.schools import SchoolPage
-from belltower.services import schools
+from belltower.services.administration import schools
 from belltower.web.access import Access, require_access
 
 blueprint = APIBlueprint("schools", __name__)

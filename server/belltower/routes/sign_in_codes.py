@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from belltower.schemas.sign_in_codes import SignInCodeDetail, SignInSlipCounts, SignInSlipRequest
-from belltower.services import sign_in_code_issuing
+from belltower.services.administration import sign_in_code_issuing
 from belltower.web.access import Access, get_current_user, require_access
 from belltower.web.files import PDF_MEDIA_TYPE, declare_file_output, send_attachment
 

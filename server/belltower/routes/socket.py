@@ -14,8 +14,12 @@ from belltower.realtime.guarded_socket import GuardedSocket
 from belltower.realtime.hub import hub
 from belltower.realtime.listener import BroadcastListener
 from belltower.schemas.socket_frames import ClientFrame, serialize_frame
-from belltower.services.socket_broadcasts import create_listener
-from belltower.services.socket_requests import accept_connection, authenticate_socket, handle_frame
+from belltower.services.sockets.socket_broadcasts import create_listener
+from belltower.services.sockets.socket_requests import (
+    accept_connection,
+    authenticate_socket,
+    handle_frame,
+)
 from belltower.settings import get_settings
 from belltower.web.access import Access, get_bearer_token, require_access
 from belltower.web.socket_errors import build_error_frame

@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from belltower.schemas.users import UserCreate, UserDetail, UserListQuery, UserPage, UserUpdate
-from belltower.services import user_admin, user_queries
+from belltower.services.administration import user_admin, user_queries
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("users", __name__)

@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 
 from belltower.schemas.venue_clashes import VenueClashPage, VenueClashSearch
-from belltower.services import venue_clashes
+from belltower.services.campus import venue_clashes
 from belltower.web.access import Access, require_access
 
 blueprint = APIBlueprint("venue_clashes", __name__)

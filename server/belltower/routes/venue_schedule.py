@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from belltower.models.enums import Feature
 from belltower.schemas.base import PageQuery
 from belltower.schemas.venue_schedule import VenueSchedulePage
-from belltower.services import venue_schedule
+from belltower.services.campus import venue_schedule
 from belltower.web.access import Access, get_current_user, require_access
 
 blueprint = APIBlueprint("venue_schedule", __name__)

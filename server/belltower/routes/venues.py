@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 
 from belltower.schemas.base import PageQuery
 from belltower.schemas.venues import VenueDetail, VenueInput, VenuePage
-from belltower.services import venues
+from belltower.services.campus import venues
 from belltower.web.access import Access, require_access
 
 # Events need a venue, so these routes do not depend on the map feature.

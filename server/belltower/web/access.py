@@ -11,8 +11,8 @@ from flask import g, request
 from belltower.errors import ForbiddenError, UnauthorizedError
 from belltower.models.enums import Feature
 from belltower.models.user import User
-from belltower.services.auth_sessions import authenticate_session, decode_access_token
-from belltower.services.schools import require_feature
+from belltower.services.accounts.auth_sessions import authenticate_session, decode_access_token
+from belltower.services.administration.schools import require_feature
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 

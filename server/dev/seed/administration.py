@@ -3,7 +3,7 @@ from datetime import timedelta
 from belltower.clock import get_current_time
 from belltower.models.audit_entry import AuditAction
 from belltower.models.user import User
-from belltower.services.audit import record_audit_entry
+from belltower.services.administration.audit import record_audit_entry
 from dev.logins import ADMIN_LOGIN, TEACHER_LOGIN
 from dev.seed.events import SeededEvents
 from dev.seed.people import get_user

@@ -12,11 +12,11 @@ from belltower.models.event import Event, EventStatus
 from belltower.models.registration import Registration
 from belltower.models.user import User
 from belltower.schemas.checkins import ScanInput
-from belltower.services.certificate_issuing import issue_certificates
-from belltower.services.checkins import sync_scans
-from belltower.services.completion_marks import mark_all_complete
-from belltower.services.event_completion import complete_event
-from belltower.services.event_lifecycle import cancel_event
+from belltower.services.certification.certificate_issuing import issue_certificates
+from belltower.services.checkin.checkins import sync_scans
+from belltower.services.checkin.completion_marks import mark_all_complete
+from belltower.services.events.event_completion import complete_event
+from belltower.services.events.event_lifecycle import cancel_event
 from dev.seed.events import SeededEvents
 
 ABSENCE_INTERVAL = 7

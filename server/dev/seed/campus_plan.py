@@ -3,7 +3,7 @@
 from werkzeug.datastructures import FileStorage
 
 from belltower.schemas.campus_plan import PlanBoundsInput
-from belltower.services.campus_plan import replace_plan_image, set_plan_bounds
+from belltower.services.campus.campus_plan import replace_plan_image, set_plan_bounds
 from dev.seed.plan_canvas import PlanCanvas, Point
 from dev.seed.venues import BUILDING_COORDINATES, OUTDOOR_VENUES
 

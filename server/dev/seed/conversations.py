@@ -4,9 +4,9 @@ from belltower.clock import get_current_time
 from belltower.models.chat_message import ChatMessage
 from belltower.models.message_report import ReportReason
 from belltower.models.user import User
-from belltower.services.chat_posting import post_message
+from belltower.services.chat.chat_posting import post_message
+from belltower.services.chat.message_reports import report_message
 from belltower.services.lookup import get_by_id
-from belltower.services.message_reports import report_message
 from dev.logins import TEACHER_LOGIN
 from dev.seed.audiences import PARENT, STUDENT
 from dev.seed.events import SeededEvents

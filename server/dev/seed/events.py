@@ -10,7 +10,7 @@ from belltower.models.event_session import EventSession
 from belltower.models.school import School
 from belltower.models.user import User
 from belltower.models.venue import Venue
-from belltower.services.categories import list_categories
+from belltower.services.campus.categories import list_categories
 from dev.logins import TEACHER_LOGIN
 from dev.seed.event_plan import EventPlan, SessionPlan
 from dev.seed.past_events import PAST_EVENTS

@@ -3,8 +3,8 @@ from random import Random
 from belltower.models.event import Event
 from belltower.models.event_session import EventSession
 from belltower.models.user import User
-from belltower.services.registrations import add_registration
-from belltower.services.session_choices import find_overlapping_sessions
+from belltower.services.registration.registrations import add_registration
+from belltower.services.registration.session_choices import find_overlapping_sessions
 from dev.logins import SCHOOL_LOGINS
 from dev.seed.event_plan import EventPlan
 from dev.seed.events import SeededEvents

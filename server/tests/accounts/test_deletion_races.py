@@ -8,11 +8,11 @@ from belltower.models.enums import NotificationKind
 from belltower.models.notification import Notification
 from belltower.models.registration import Registration
 from belltower.models.user import User
-from belltower.services.chat_posting import post_message
-from belltower.services.deletion_requests import confirm_deletion_request
+from belltower.services.accounts.deletion_requests import confirm_deletion_request
+from belltower.services.chat.chat_posting import post_message
 from belltower.services.lookup import get_by_id
-from belltower.services.notifications import notify_users
-from belltower.services.registrations import register_user
+from belltower.services.notification.notifications import notify_users
+from belltower.services.registration.registrations import register_user
 from tests.support.table_search import find_text_in_tables
 from tests.support.transactions import overlap_transactions
 

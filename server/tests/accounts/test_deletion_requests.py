@@ -6,7 +6,7 @@ import pytest
 from belltower.clock import get_current_time
 from belltower.models.audit_entry import AuditEntry
 from belltower.models.notification import Notification
-from belltower.services.deletion_reminders import remind_admins_of_deletion_requests
+from belltower.services.accounts.deletion_reminders import remind_admins_of_deletion_requests
 from tests.support.assertions import get_error
 
 

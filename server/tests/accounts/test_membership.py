@@ -1,7 +1,7 @@
 import pytest
 
 from belltower.models.school import School
-from belltower.services.membership import get_member_identity
+from belltower.services.accounts.membership import get_member_identity
 from tests.support.sign_in import build_google_claims
 
 DOMAINS = ["northfield.example", "kids.example"]

@@ -7,8 +7,8 @@ import requests
 from belltower.database import get_engines
 from belltower.models.authorization_code import AuthorizationCode
 from belltower.models.user import User
-from belltower.services import school_sign_in
-from belltower.services.oidc_client import list_issuer_spellings
+from belltower.services.accounts import school_sign_in
+from belltower.services.accounts.oidc_client import list_issuer_spellings
 from dev.logins import STUDENT_LOGIN, TEST_LOGINS
 from tests.support.assertions import get_error
 from tests.support.sign_in import APP_STATE, build_google_claims, get_query

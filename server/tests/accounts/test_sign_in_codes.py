@@ -7,7 +7,7 @@ import pytest
 
 from belltower.clock import get_current_time
 from belltower.errors import ConflictError
-from belltower.services.sign_in_codes import (
+from belltower.services.accounts.sign_in_codes import (
     FAILED_REDEMPTION_LIMIT,
     hash_sign_in_code,
     issue_sign_in_codes,

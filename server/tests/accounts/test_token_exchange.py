@@ -5,7 +5,7 @@ import pytest
 from belltower.clock import get_current_time
 from belltower.models.auth_session import AuthSession
 from belltower.models.authorization_code import AuthorizationCode
-from belltower.services.credential_expiry import delete_expired_credentials
+from belltower.services.accounts.credential_expiry import delete_expired_credentials
 from tests.support.assertions import get_error
 
 

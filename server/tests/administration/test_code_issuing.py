@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from belltower.services import sign_in_code_issuing
+from belltower.services.administration import sign_in_code_issuing
 from tests.documents.pdf_inspection import extract_page_texts
 from tests.support.assertions import get_error
 

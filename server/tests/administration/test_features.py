@@ -1,6 +1,6 @@
 from belltower.models.enums import Feature
 from belltower.schemas.school_features import SchoolFeaturesUpdate
-from belltower.services import school_features
+from belltower.services.administration import school_features
 
 
 def get_features(client):

@@ -5,11 +5,11 @@ import pytest
 from belltower.models.enums import NotificationKind
 from belltower.models.user import User
 from belltower.schemas.users import UserUpdate
+from belltower.services.administration.user_admin import update_user
 from belltower.services.imports.users import import_users
 from belltower.services.lookup import get_by_id
-from belltower.services.notifications import notify_users
-from belltower.services.seats import lock_event
-from belltower.services.user_admin import update_user
+from belltower.services.notification.notifications import notify_users
+from belltower.services.registration.seats import lock_event
 from tests.support.transactions import overlap_transactions
 
 

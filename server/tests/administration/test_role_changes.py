@@ -2,7 +2,7 @@ import pytest
 
 from belltower.models.enums import NotificationKind
 from belltower.models.notification import Notification
-from belltower.services.notifications import notify_users
+from belltower.services.notification.notifications import notify_users
 from tests.support.assertions import assert_seat_invariants, get_error
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from belltower.models.category import Category
-from belltower.services.categories import MAX_CATEGORY_COUNT
+from belltower.services.campus.categories import MAX_CATEGORY_COUNT
 from tests.support.assertions import get_error
 
 CONCERT_BODY = {"name": "Concert", "color": "#A03AB4", "icon": "music"}

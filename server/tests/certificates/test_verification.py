@@ -3,10 +3,10 @@ import re
 import pytest
 
 from belltower.clock import get_current_time
-from belltower.services.certificate_revocation import revoke_ineligible_certificates
-from belltower.services.certificate_verification import VERIFICATION_LIMIT
+from belltower.services.certification.certificate_revocation import revoke_ineligible_certificates
+from belltower.services.certification.certificate_verification import VERIFICATION_LIMIT
+from belltower.services.certification.verify_codes import parse_verify_code
 from belltower.services.rate_limits import enforce_rate_limit
-from belltower.services.verify_codes import parse_verify_code
 
 UNKNOWN_CODE = "AAAA-AAAA-AAAA-AAAA"
 

@@ -1,6 +1,6 @@
 from belltower.models.event import EventStatus
 from belltower.models.notification import Notification
-from belltower.services.chat_erasure import remove_user_messages
+from belltower.services.chat.chat_erasure import remove_user_messages
 from tests.support.assertions import get_error
 from tests.support.chat import create_message, get_texts, list_messages
 

@@ -1,4 +1,4 @@
-from belltower.services import channel_queries
+from belltower.services.chat import channel_queries
 from tests.support.assertions import record_queries
 from tests.support.chat import create_message
 

@@ -1,5 +1,5 @@
-from belltower.services import chat_history
-from belltower.services.chat_erasure import remove_user_messages
+from belltower.services.chat import chat_history
+from belltower.services.chat.chat_erasure import remove_user_messages
 from tests.support.chat import create_message, get_texts, list_messages
 
 

@@ -5,7 +5,7 @@ from contextlib import suppress
 import pytest
 
 from belltower.errors import ConflictError, RateLimitedError
-from belltower.services.chat_posting import POST_RATE_LIMIT
+from belltower.services.chat.chat_posting import POST_RATE_LIMIT
 from tests.support.assertions import record_queries
 from tests.support.chat import create_message
 

@@ -1,6 +1,6 @@
 import pytest
 
-from belltower.services.registrations import cancel_registration
+from belltower.services.registration.registrations import cancel_registration
 from tests.support.assertions import assert_seat_invariants
 from tests.support.scans import build_scan, build_undo, sync_outcomes, sync_scans
 

@@ -5,8 +5,8 @@ from structlog.testing import capture_logs
 
 from belltower import jobs
 from belltower.app import create_app
-from belltower.services.event_completion import complete_event
-from belltower.services.seats import lock_event
+from belltower.services.events.event_completion import complete_event
+from belltower.services.registration.seats import lock_event
 from dev.databases import replace_database_name
 from tests.support.assertions import assert_seat_invariants
 from tests.support.scans import get_event_time

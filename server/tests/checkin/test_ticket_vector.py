@@ -7,7 +7,7 @@ from uuid import UUID
 from belltower.models.registration import Registration, RegistrationStatus
 from belltower.models.school import School
 from belltower.services.keys import encrypt_secret
-from belltower.services.tickets import get_ticket_code, sign_ticket
+from belltower.services.registration.tickets import get_ticket_code, sign_ticket
 
 VECTOR = json.loads(Path(__file__).with_name("ticket_vector.json").read_text())
 

@@ -1,6 +1,6 @@
 import pytest
 
-from belltower.services.display_names import abbreviate_name
+from belltower.services.accounts.display_names import abbreviate_name
 
 
 @pytest.mark.parametrize(

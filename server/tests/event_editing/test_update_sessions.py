@@ -1,6 +1,6 @@
 import pytest
 
-from belltower.services.event_changes import ScheduleChange
+from belltower.services.events.event_changes import ScheduleChange
 from tests.support.assertions import assert_seat_invariants, get_error, record_queries
 
 

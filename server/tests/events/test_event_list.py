@@ -3,7 +3,7 @@ from datetime import date, timedelta
 import pytest
 
 from belltower.clock import get_current_time
-from belltower.services.event_queries import EVENT_PAGE_SIZE
+from belltower.services.events.event_queries import EVENT_PAGE_SIZE
 from tests.support.assertions import get_error, record_queries
 
 

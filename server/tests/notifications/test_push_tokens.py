@@ -1,7 +1,7 @@
 import pytest
 
 from belltower.models.push_token import PushToken
-from belltower.services.auth_sessions import revoke_user_sessions
+from belltower.services.accounts.auth_sessions import revoke_user_sessions
 
 
 def register_token(client, token):

@@ -1,7 +1,7 @@
 import pytest
 
 from belltower.models.audit_entry import AuditEntry
-from belltower.services.tickets import get_ticket_code
+from belltower.services.registration.tickets import get_ticket_code
 from tests.documents.pdf_inspection import decode_qr_codes, extract_page_texts
 from tests.support.assertions import get_error, record_queries
 

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from belltower.services.tickets import get_ticket_code, verify_ticket_code
+from belltower.services.registration.tickets import get_ticket_code, verify_ticket_code
 
 
 @pytest.fixture

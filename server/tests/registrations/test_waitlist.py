@@ -1,6 +1,6 @@
 from belltower.models.notification import Notification
-from belltower.services.registrations import CANCELLATION_LIMIT
-from belltower.services.seats import release_future_registrations
+from belltower.services.registration.registrations import CANCELLATION_LIMIT
+from belltower.services.registration.seats import release_future_registrations
 from tests.support.assertions import assert_seat_invariants, get_error
 
 

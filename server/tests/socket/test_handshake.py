@@ -4,8 +4,8 @@ from types import SimpleNamespace
 import pytest
 from websocket import WebSocketBadStatusException
 
-from belltower.services.auth_sessions import issue_access_token, revoke_user_sessions
-from belltower.services.socket_requests import MAX_SOCKET_COUNT_PER_USER
+from belltower.services.accounts.auth_sessions import issue_access_token, revoke_user_sessions
+from belltower.services.sockets.socket_requests import MAX_SOCKET_COUNT_PER_USER
 from tests.support.socket_client import SocketClient
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import text
 
 from belltower.models.auth_session import AuthSession
 from belltower.realtime.listener import LISTENER_APPLICATION_NAME
-from belltower.services.chat_posting import POST_RATE_LIMIT
+from belltower.services.chat.chat_posting import POST_RATE_LIMIT
 from dev.processes import run_server
 from tests.support.chat import create_message, get_texts, list_messages
 

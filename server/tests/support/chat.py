@@ -1,5 +1,5 @@
 from belltower.models.user import User
-from belltower.services.chat_posting import post_message
+from belltower.services.chat.chat_posting import post_message
 from belltower.services.lookup import get_by_id
 
 

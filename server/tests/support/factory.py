@@ -13,12 +13,15 @@ from belltower.models.event_session import EventSession
 from belltower.models.registration import RegistrationStatus
 from belltower.models.user import User
 from belltower.models.venue import Venue
-from belltower.services.auth_sessions import SIGN_IN_CODE_SESSION_LIFETIME, issue_access_token
+from belltower.services.accounts.auth_sessions import (
+    SIGN_IN_CODE_SESSION_LIFETIME,
+    issue_access_token,
+)
+from belltower.services.certification.verify_codes import generate_verify_code
 from belltower.services.lookup import get_by_id
-from belltower.services.registrations import add_registration
-from belltower.services.seats import lock_event
-from belltower.services.session_choices import load_sessions
-from belltower.services.verify_codes import generate_verify_code
+from belltower.services.registration.registrations import add_registration
+from belltower.services.registration.seats import lock_event
+from belltower.services.registration.session_choices import load_sessions
 from dev.schools import create_sample_school
 
 

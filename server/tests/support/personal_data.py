@@ -1,6 +1,6 @@
 from types import SimpleNamespace
 
-from belltower.services.sign_in_codes import issue_sign_in_codes
+from belltower.services.accounts.sign_in_codes import issue_sign_in_codes
 from tests.support.chat import create_message
 from tests.support.scans import build_scan, get_event_time, sync_scans
 

@@ -2,7 +2,7 @@ from base64 import urlsafe_b64encode
 from datetime import timedelta
 from uuid import uuid4
 
-from belltower.services.tickets import TICKET_VERSION
+from belltower.services.registration.tickets import TICKET_VERSION
 
 
 def build_scan(event, registration, minute=0, **values):

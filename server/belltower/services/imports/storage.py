@@ -10,7 +10,7 @@ from belltower.models.audit_entry import AuditAction
 from belltower.models.user import User
 from belltower.models.venue import Venue
 from belltower.schemas.imports import ImportResult
-from belltower.services.audit import record_audit_entry
+from belltower.services.administration.audit import record_audit_entry
 
 # An import never changes these. Assigning a unique column, even its own value, would block inserts
 # that refer to the row, and deadlock with a transaction that holds an event's lock.

@@ -14,12 +14,12 @@ from belltower.models.enums import Role
 from belltower.models.school import School
 from belltower.models.user import User
 from belltower.schemas.imports import ImportResult
+from belltower.services.accounts.membership import is_email_allowed
+from belltower.services.administration.role_changes import RoleChange, complete_role_changes
 from belltower.services.imports.files import read_import_file
 from belltower.services.imports.plan import ImportPlan, RowError
 from belltower.services.imports.storage import record_import, upsert_records
 from belltower.services.imports.user_rows import UserRow, parse_user_rows
-from belltower.services.membership import is_email_allowed
-from belltower.services.role_changes import RoleChange, complete_role_changes
 
 StoredUser = Row[*tuple[Any, ...]]
 

@@ -12,12 +12,12 @@ from belltower.models.audit_entry import AuditAction
 from belltower.models.user import User
 from belltower.models.venue import Venue
 from belltower.schemas.imports import ImportResult
+from belltower.services.administration.school_locks import lock_school
 from belltower.services.imports.files import read_import_file
 from belltower.services.imports.plan import ImportPlan, RowError, quote_cell
 from belltower.services.imports.storage import record_import, upsert_records
 from belltower.services.imports.venue_matching import VenueMatcher, VenueRecord, locate_buildings
 from belltower.services.imports.venue_rows import Coordinates, VenueRow, parse_venue_rows
-from belltower.services.school_locks import lock_school
 
 
 def import_venues(admin: User, content: bytes, *, dry_run: bool) -> ImportResult:

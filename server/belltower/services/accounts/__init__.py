@@ -1,0 +1,1 @@
+"""Signing in, sessions, preferences and data deletion."""

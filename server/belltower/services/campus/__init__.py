@@ -1,0 +1,1 @@
+"""Venues, categories and the campus plan."""

@@ -1,0 +1,1 @@
+"""Issuing, revoking and verifying certificates."""

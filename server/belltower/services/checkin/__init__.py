@@ -1,0 +1,1 @@
+"""Scans, attendee lists and printouts."""

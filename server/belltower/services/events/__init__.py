@@ -1,0 +1,1 @@
+"""Listing, editing, publishing and completing events."""

@@ -1,0 +1,1 @@
+"""Seats, the waitlist and tickets."""
