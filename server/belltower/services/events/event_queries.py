@@ -1,11 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    DateTime,
-    bindparam,
-    select,
-)
+from sqlalchemy import DateTime, bindparam, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from belltower.clock import get_current_time, get_day_bounds

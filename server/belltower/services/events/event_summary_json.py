@@ -2,15 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import (
-    ColumnElement,
-    SQLColumnExpression,
-    Text,
-    cast,
-    func,
-    literal_column,
-    select,
-)
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, literal_column, select
 
 from belltower.models.base import SchoolOwned
 from belltower.models.category import Category
@@ -18,9 +10,7 @@ from belltower.models.event import Event
 from belltower.models.venue import Venue
 from belltower.schemas.base import ResponseModel
 from belltower.schemas.categories import CategoryDetail
-from belltower.schemas.events import (
-    EventSummary,
-)
+from belltower.schemas.events import EventSummary
 from belltower.schemas.venues import VenueSummary
 
 
