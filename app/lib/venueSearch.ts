@@ -1,3 +1,4 @@
+import { joinDetails } from './joinDetails';
 import { formatFloor } from './map/floors';
 import { createSearchMatcher, normalizeSearchText } from './search';
 
@@ -9,7 +10,7 @@ interface SearchableVenue {
 
 /** Returns "Arts Centre · Ground floor", or an empty string for an outdoor venue. */
 export function formatVenueLocation({ building, floor }: SearchableVenue): string {
-  return [building, formatFloor(floor)].filter(Boolean).join(' · ');
+  return joinDetails(building, formatFloor(floor));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, failRequests, test } from '../support';
 import { ADMIN_OPTIONS, chooseImage, signInSeededAdmin } from '../support/campus';
 
 test('venues', async ({ openApp }) => {
@@ -52,4 +52,23 @@ test('new school', async ({ createUser, openApp }) => {
   await chooseImage(page, { name: 'plan.png', mimeType: 'image/png', buffer: Buffer.from('text') });
   await expect(page.getByRole('alert')).toContainText('couldn’t open this image');
   await captureScreen(page, 'admin-campus-plan-empty');
+});
+
+test('long names and a failed refresh', async ({ createUser, openApp }) => {
+  const admin = await createUser(ADMIN_OPTIONS);
+  for (const name of [
+    'قاعة المحاضرات الكبرى',
+    'Sir Bartholomew Featherstonehaugh Memorial Lecture Theatre and Centre for the Performing, Visual and Digital Arts',
+  ]) {
+    const body = { name, building: 'Main Building', floor: '2', notes: '', lat: 42, lng: -71 };
+    await admin.api.post('/venues', { body });
+  }
+  const page = await openApp(admin, { path: '/admin/venues' });
+  await expect(page.getByText('2 venues')).toBeVisible();
+  await captureScreen(page, 'admin-venues-long-names');
+
+  await failRequests(page, '/venues');
+  await page.reload();
+  await expect(page.getByText(/^Couldn’t refresh/).first()).toBeVisible();
+  await captureScreen(page, 'admin-venues-stale');
 });

@@ -67,7 +67,11 @@ test('as staff', async ({ createUser, openApp, page: blankPage }) => {
     params: { path: { message_id: messageIds.at(-1)! } },
     body: { reason: 'inappropriate' },
   });
-  const page = await openApp(staff, { path: '/message-reports' });
+  const page = await openApp(staff, { path: '/chat' });
+  const reportsButton = page.getByRole('button', { name: 'Reported messages, 1 open' });
+  await expect(reportsButton).toBeVisible();
+  await captureScreen(page, 'chat-list-staff');
+  await reportsButton.click();
   await captureWithText(page, 'Inappropriate content', 'chat-reports');
   for (const name of ['Mute author', 'Mute in this chat', 'Hide', 'Hide message']) {
     await page.getByRole('button', { name, exact: true }).click();

@@ -43,6 +43,12 @@ test('map without location permission', async ({ openApp }) => {
   await captureScreen(page, 'map-location-denied');
 });
 
+test('map with a link to a deleted venue', async ({ openApp }) => {
+  const page = await openApp(await signInSeededStudent(), { path: '/map?venueId=deleted' });
+  await expect(page.getByRole('heading', { name: 'Venue not found' })).toBeVisible();
+  await captureScreen(page, 'map-venue-not-found');
+});
+
 test('map before it has venues', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser(), {
     path: '/map',

@@ -30,6 +30,7 @@ test('without channels it offers the events', async () => {
 
 test('an unread frame adds to the tab’s badge', async () => {
   fakeApi.respond('get', '/unread-counts', buildPage([{ channelId: 'other', unreadCount: 1 }]));
+  fakeApi.respond('put', '/me/push-token', undefined);
   const { device } = await renderApp();
   await screen.findByRole('tab', { name: 'Chat, 1 unread' });
 

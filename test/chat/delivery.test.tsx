@@ -63,7 +63,7 @@ test('a message is repeated when the database was unavailable', async () => {
 
 test('a message written offline is sent after a restart', async () => {
   await renderChannel();
-  act(() => setOnline(false));
+  setOnline(false);
   await sendMessage('Hello');
   await terminateApp();
   setOnline(true);
@@ -71,6 +71,14 @@ test('a message written offline is sent after a restart', async () => {
   const { getPostedFrames } = await renderChannel();
 
   expect(getPostedFrames()).toMatchObject([{ text: 'Hello', channelId: CHANNEL_ID }]);
+});
+
+test('half of an emoji is left out, since the server cannot parse it', async () => {
+  const { getPostedFrames } = await renderChannel();
+
+  await sendMessage('Hello 🎉\ud83d');
+
+  expect(getPostedFrames()).toMatchObject([{ text: 'Hello 🎉' }]);
 });
 
 test('a refused message says why, and can be sent again', async () => {

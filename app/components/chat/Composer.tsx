@@ -11,7 +11,7 @@ import { TextInput } from '@/components/inputs/TextInput';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Text } from '@/components/text/Text';
 import { useDeviceServices } from '@/device';
-import { countCodePoints } from '@/lib/codePoints';
+import { countCodePoints, removeLoneSurrogates } from '@/lib/codePoints';
 import { setChatDraft, useChatDraftStore } from '@/stores/chatDrafts';
 import { enqueueMessage } from '@/stores/chatOutbox';
 import { useIsLargeText } from '@/theme/fontScale';
@@ -40,7 +40,8 @@ export function Composer({ channelId }: { channelId: string }): ReactElement {
   const [isAnnouncementSelected, setIsAnnouncementSelected] = useState(false);
   const hasChat = hasFeature(user, 'chat');
   const isAnnouncement = isAnnouncementSelected || !hasChat;
-  const text = draft.trim();
+  // The error for an unparsable frame names no message, so that message would block the outbox.
+  const text = removeLoneSurrogates(draft).trim();
   const codePointCount = countCodePoints(text);
   const isTooLong = codePointCount > MAX_MESSAGE_CODE_POINTS;
 

@@ -9,6 +9,7 @@ import { useTimeZone } from '@/api/useTimeZone';
 import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
 import { ListCell } from '@/components/layout/ListCell';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatDay, getDateKey, getZoneLabel } from '@/lib/schoolTime';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import type { OutboxEntry } from '@/stores/chatOutbox';
@@ -40,9 +41,7 @@ function getItemKey(item: ListItem): string {
 }
 
 function formatDayLabel(sentAt: string, timeZone: string, nowMs: number): string {
-  return [formatDay(sentAt, timeZone, nowMs), getZoneLabel(sentAt, timeZone)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(formatDay(sentAt, timeZone, nowMs), getZoneLabel(sentAt, timeZone));
 }
 
 function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {

@@ -9,13 +9,14 @@ import { EventRow } from '@/components/event/EventRow';
 import { Notice } from '@/components/feedback/Notice';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { Text } from '@/components/text/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import { addDaysToDateKey, getDateKey, getZoneLabel } from '@/lib/schoolTime';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 
 function formatEntryTitle({ event, sessionTitles }: VenueScheduleEntry): string {
   const sessionTexts =
     sessionTitles.length > 1 ? [`${sessionTitles.length} sessions`] : sessionTitles;
-  return [event.title, ...sessionTexts].join(' · ');
+  return joinDetails(event.title, ...sessionTexts);
 }
 
 export function VenueEventsToday({ venueId }: { venueId: string }): ReactElement {
@@ -69,7 +70,7 @@ export function VenueEventsToday({ venueId }: { venueId: string }): ReactElement
   return (
     <View className="gap-2">
       <Text role="heading" variant="eyebrow" tone="primary">
-        {['Here today', getZoneLabel(nowMs, timeZone)].filter(Boolean).join(' · ')}
+        {joinDetails('Here today', getZoneLabel(nowMs, timeZone))}
       </Text>
       {renderContent()}
     </View>
