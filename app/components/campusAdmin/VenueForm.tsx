@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { useCampusPlanOverlay } from '@/api/campusPlan';
 import { useDeleteVenueMutation, useSaveVenueMutation, type Venue } from '@/api/venues';
 import { useToast } from '@/components/feedback/useToast';
 import { Field } from '@/components/inputs/Field';
 import { FieldRow } from '@/components/inputs/FieldRow';
 import { FormTextField } from '@/components/inputs/FormTextField';
 import { useCampusRegion } from '@/components/map/useCampusRegion';
+import { useThemedPlanOverlay } from '@/components/map/useThemedPlanOverlay';
 import { createSelectedMarker } from '@/components/map/useVenueMarkers';
 import { formatDegrees, parseCoordinate } from '@/lib/map/coordinates';
 
@@ -43,7 +43,7 @@ export function VenueForm({
   venues: readonly Venue[];
 }): ReactElement {
   const showToast = useToast();
-  const overlay = useCampusPlanOverlay();
+  const overlay = useThemedPlanOverlay();
   const campusRegion = useCampusRegion(venues);
   const saveMutation = useSaveVenueMutation(venue?.id);
   const deleteMutation = useDeleteVenueMutation();

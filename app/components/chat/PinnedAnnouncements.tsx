@@ -33,7 +33,7 @@ export function PinnedAnnouncements({
         aria-label={`Pinned announcement${counter}: ${latest.text}`}
         accessibilityHint="Opens all announcements"
         onPress={() => setIsSheetOpen(true)}
-        className="mx-page mb-1 flex-row gap-2.5 rounded-card bg-primary-container p-3"
+        className="mx-page mb-2.5 flex-row gap-2.5 rounded-card bg-primary-container p-3"
       >
         <Icon icon={PushPinIcon} tone="primary" weight="fill" />
         <View className="flex-1 gap-0.5">

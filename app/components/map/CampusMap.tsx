@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useCampusPlanOverlay } from '@/api/campusPlan';
 import type { Venue } from '@/api/venues';
 import { useEdgeToEdgeTopInset } from '@/components/layout/Screen';
 import { useDeviceServices } from '@/device';
@@ -15,11 +14,11 @@ import { MapSearch } from './MapSearch';
 import { SelectionPanel } from './SelectionPanel';
 import { useMapCamera } from './useMapCamera';
 import { useMapSelection } from './useMapSelection';
+import { useThemedPlanOverlay } from './useThemedPlanOverlay';
 import { useUserPosition } from './useUserPosition';
 import { useVenueMarkers } from './useVenueMarkers';
 
 const PANEL_HEIGHT_RATIO = 0.56;
-const DARK_PLAN_OPACITY = 0.7;
 
 interface CampusMapProps {
   venues: readonly Venue[];
@@ -37,7 +36,7 @@ export function CampusMap({
   const { MapView } = useDeviceServices();
   const { scheme } = useTheme();
   const topInset = useEdgeToEdgeTopInset();
-  const overlay = useCampusPlanOverlay();
+  const overlay = useThemedPlanOverlay();
   const user = useUserPosition();
   const [mapRef, camera] = useMapCamera(campusRegion);
   const [selection, changeSelection] = useMapSelection(linkedVenueId);
@@ -86,7 +85,7 @@ export function CampusMap({
         colorScheme={scheme}
         initialRegion={campusRegion}
         markers={markers}
-        overlay={overlay && { ...overlay, opacity: scheme === 'dark' ? DARK_PLAN_OPACITY : 1 }}
+        overlay={overlay}
         userPosition={user.position}
         topPadding={searchHeight}
         bottomPadding={bottomPadding}

@@ -23,10 +23,10 @@ import { useRefetchOnFocus } from '@/components/navigation/useRefetchOnFocus';
 
 interface VenueDirectoryProps {
   venues: readonly Venue[];
-  onRefresh: () => Promise<unknown>;
+  venuesQuery: ReturnType<typeof useVenuesQuery>;
 }
 
-function VenueDirectory({ venues, onRefresh }: VenueDirectoryProps): ReactElement {
+function VenueDirectory({ venues, venuesQuery }: VenueDirectoryProps): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const results = useVenueSearch(venues, query);
@@ -48,7 +48,7 @@ function VenueDirectory({ venues, onRefresh }: VenueDirectoryProps): ReactElemen
 
   if (venues.length === 0) {
     return (
-      <ScrollContent onRefresh={onRefresh} className="">
+      <ScrollContent onRefresh={venuesQuery.refetch} className="">
         <EmptyState
           icon={MapPinIcon}
           title="No venues yet"
@@ -71,7 +71,8 @@ function VenueDirectory({ venues, onRefresh }: VenueDirectoryProps): ReactElemen
         venues={results}
         searchQuery={query}
         onVenuePress={editVenue}
-        onRefresh={onRefresh}
+        onRefresh={venuesQuery.refetch}
+        ListHeaderComponent={<RefreshFailureNotice query={venuesQuery} className="mb-3" />}
         ListEmptyComponent={results.length === 0 ? <NoVenueMatches query={query} /> : null}
       />
       <BottomBar className="flex-row flex-wrap">
@@ -93,13 +94,12 @@ export function AdminVenuesScreen(): ReactElement {
         subtitle={query.data?.length ? formatVenueCount(query.data.length) : undefined}
         onBack={navigation.goBack}
       />
-      <RefreshFailureNotice query={query} className="mx-page mb-3" />
       <QueryState
         query={query}
         skeleton={<ListSkeleton variant="rows" />}
         errorTitle="Couldn’t load the venues"
       >
-        {(venues) => <VenueDirectory venues={venues} onRefresh={query.refetch} />}
+        {(venues) => <VenueDirectory venues={venues} venuesQuery={query} />}
       </QueryState>
     </Screen>
   );

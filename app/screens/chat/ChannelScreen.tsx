@@ -67,7 +67,7 @@ export function ChannelScreen({ route }: StaticScreenProps<{ channelId: string }
                   announcements={listPinnedAnnouncements(channel.announcements, historyQuery.data)}
                 />
               )}
-              <View className="flex-1">
+              <View className="flex-1 border-t border-outline">
                 <Conversation
                   channelId={channelId}
                   historyQuery={historyQuery}
