@@ -1,4 +1,4 @@
-import { formatCount } from './organize/formatCount';
+import { formatCount } from './formatCount';
 
 const URGENT_DAY_COUNT = 7;
 

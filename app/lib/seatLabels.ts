@@ -1,4 +1,4 @@
-import { formatCount } from './organize/formatCount';
+import { formatCount } from './formatCount';
 
 const LOW_SEAT_COUNT = 5;
 

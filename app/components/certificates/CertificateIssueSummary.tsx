@@ -5,7 +5,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { StatusPill } from '@/components/feedback/StatusPill';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 
 const MAX_NAME_COUNT = 5;
 

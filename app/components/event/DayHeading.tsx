@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTimeZone } from '@/api/useTimeZone';
 import { SectionHeading } from '@/components/layout/SectionHeading';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatInZone, formatShortDate, getRelativeDayName, getZoneLabel } from '@/lib/schoolTime';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 
@@ -14,7 +15,7 @@ export function DayHeading({ instant }: { instant: string }): ReactElement {
   return (
     <SectionHeading
       title={relativeName ?? formatInZone(instant, timeZone, 'EEEE')}
-      detail={[date, getZoneLabel(instant, timeZone)].filter(Boolean).join(' · ')}
+      detail={joinDetails(date, getZoneLabel(instant, timeZone))}
       className="pb-3 pt-2"
     />
   );

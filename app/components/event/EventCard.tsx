@@ -10,6 +10,7 @@ import { STATUS_PILLS } from '@/components/registration/registrationStatusPill';
 import { IconText } from '@/components/text/IconText';
 import { Text } from '@/components/text/Text';
 import type { ScheduledEvent } from '@/lib/eventFilters';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatTime } from '@/lib/schoolTime';
 import { formatSeatsLeft, isNearlyFull } from '@/lib/seatLabels';
 import { useCurrentTime } from '@/lib/useCurrentTime';
@@ -28,9 +29,7 @@ export function EventCard({ event, onPress }: EventCardProps): ReactElement {
   const statusPill = registration && STATUS_PILLS[registration.status];
   const startTime = formatTime(event.startAt, useTimeZone());
   const hasStarted = useCurrentTime() >= Date.parse(event.startAt);
-  const timeAndCategory = [hasStarted ? 'On now' : startTime, event.category?.name]
-    .filter(Boolean)
-    .join(' · ');
+  const timeAndCategory = joinDetails(hasStarted ? 'On now' : startTime, event.category?.name);
   const seatsLabel = formatSeatsLeft(event.seatsLeft);
   const accessibilityLabel = [
     event.title,

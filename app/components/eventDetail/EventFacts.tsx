@@ -14,6 +14,7 @@ import { useOpenTab } from '@/components/navigation/useOpenTab';
 import { useAddToCalendar } from '@/components/registration/useAddToCalendar';
 import { Text } from '@/components/text/Text';
 import { isScheduledEvent } from '@/lib/eventFilters';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatLongDate, formatTimeRange, getZoneLabel } from '@/lib/schoolTime';
 
 const CERTIFICATE_ROWS = {
@@ -40,12 +41,10 @@ export function EventFacts({ event, chosenSessions, isUpcoming }: EventFactsProp
         <ListRow
           icon={CalendarBlankIcon}
           title={formatLongDate(event.startAt, timeZone)}
-          subtitle={[
+          subtitle={joinDetails(
             formatTimeRange(event.startAt, event.endAt, timeZone),
             getZoneLabel(event.startAt, timeZone),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
           action={
             isUpcoming && (
               <IconButton
@@ -64,7 +63,7 @@ export function EventFacts({ event, chosenSessions, isUpcoming }: EventFactsProp
         <ListRow
           icon={MapPinIcon}
           title={venue.name}
-          subtitle={[venue.building, venue.floor].filter(Boolean).join(' · ')}
+          subtitle={joinDetails(venue.building, venue.floor)}
           hasChevron={false}
           onPress={
             hasMap ? () => openTab({ screen: 'Map', params: { venueId: venue.id } }) : undefined

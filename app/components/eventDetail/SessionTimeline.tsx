@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { EventSession } from '@/api/events';
 import { useTimeZone } from '@/api/useTimeZone';
 import { Text } from '@/components/text/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import { getSessionName } from '@/lib/registrationSchedule';
 import { formatTime } from '@/lib/schoolTime';
 import { formatSeatsLeft } from '@/lib/seatLabels';
@@ -26,11 +27,11 @@ export function SessionTimeline({
         const isLast = index === sessions.length - 1;
         const startTime = formatTime(session.startAt, timeZone);
         const endTime = formatTime(session.endAt, timeZone);
-        const details = [
+        const details = joinDetails(
           isLargeText && `${startTime} – ${endTime}`,
           session.venue?.name,
           hasSeatCounts && session.seatsLeft !== null && formatSeatsLeft(session.seatsLeft),
-        ].filter(Boolean);
+        );
         return (
           <View key={session.id} accessible className="flex-row gap-3">
             {!isLargeText && (
@@ -47,9 +48,9 @@ export function SessionTimeline({
             </View>
             <View className={`flex-1 ${isLast ? '' : 'pb-3'}`}>
               <Text weight="semibold">{getSessionName(session)}</Text>
-              {details.length > 0 && (
+              {details !== '' && (
                 <Text variant="supporting" tone="secondary">
-                  {details.join(' · ')}
+                  {details}
                 </Text>
               )}
             </View>

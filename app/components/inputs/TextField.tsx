@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Text } from '@/components/text/Text';
+import { countCodePoints } from '@/lib/codePoints';
 
 import { Field, getFieldBoxClassName, type FieldProps } from './Field';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -13,7 +14,7 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 }
 
 function CharacterCounter({ text, limit }: { text: string; limit: number }): ReactElement {
-  const characterCount = Array.from(text).length;
+  const characterCount = countCodePoints(text);
   return (
     <Text variant="caption" tone={characterCount > limit ? 'danger' : 'tertiary'}>
       {characterCount}/{limit}

@@ -12,6 +12,7 @@ import { StatusPill } from '@/components/feedback/StatusPill';
 import { Card } from '@/components/layout/Card';
 import { DateTile } from '@/components/layout/DateTile';
 import { Text } from '@/components/text/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import {
   getAttendanceTimes,
   getAttendanceVenue,
@@ -91,13 +92,11 @@ export function RegistrationCard({ registration, isPast }: RegistrationCardProps
   // The date tile has the day of the month.
   const weekday =
     getRelativeDayName(startAt, timezone, nowMs) ?? formatInZone(startAt, timezone, 'EEEE');
-  const details = [
+  const details = joinDetails(
     formatTime(startAt, timezone),
     getZoneLabel(startAt, timezone),
     getAttendanceVenue(registration)?.name,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   return (
     <Card className="gap-3">
       <Touchable

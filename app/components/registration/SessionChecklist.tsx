@@ -4,6 +4,7 @@ import type { EventSession } from '@/api/events';
 import { useTimeZone } from '@/api/useTimeZone';
 import { CheckboxRow } from '@/components/inputs/CheckboxRow';
 import { ListGroup } from '@/components/layout/ListGroup';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatSessionDetails, getSessionName } from '@/lib/registrationSchedule';
 import { formatSeatsLeft } from '@/lib/seatLabels';
 
@@ -22,12 +23,12 @@ export function SessionChecklist({ form }: { form: RegistrationForm }): ReactEle
     <ListGroup>
       {form.event.sessions.map((session) => {
         const isChecked = selectedSessions.includes(session);
-        const seats = session.seatsLeft === null ? '' : ` · ${formatSeatsLeft(session.seatsLeft)}`;
+        const seats = session.seatsLeft !== null && formatSeatsLeft(session.seatsLeft);
         return (
           <CheckboxRow
             key={session.id}
             title={getSessionName(session)}
-            subtitle={formatSessionDetails(session, timeZone) + seats}
+            subtitle={joinDetails(formatSessionDetails(session, timeZone), seats)}
             isChecked={isChecked}
             isDisabled={!isChecked && form.isSessionTaken(session)}
             hasError={form.overlaps.some((pair) => pair.includes(session))}

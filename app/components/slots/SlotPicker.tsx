@@ -13,7 +13,7 @@ import type { RegistrationForm } from '@/components/registration/useRegistration
 import { WaitlistNotice } from '@/components/registration/WaitlistNotice';
 import { Text } from '@/components/text/Text';
 import { describeHost, groupSlotsByHost } from '@/lib/appointmentSlots';
-import { formatCount } from '@/lib/organize/formatCount';
+import { formatCount } from '@/lib/formatCount';
 import { filterBySearchQuery } from '@/lib/search';
 import { useIsLargeText } from '@/theme/fontScale';
 
