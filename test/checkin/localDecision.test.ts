@@ -3,8 +3,10 @@ import { buildRoster, buildRosterEntry, buildRosterEvent, TICKET } from '@test/f
 
 import type { Schemas } from '@/api/types';
 import {
+  adjustStatusCounts,
   applyLocalScans,
   buildUnlistedAttendee,
+  countByStatus,
   indexRosterEntries,
 } from '@/lib/checkin/attendance';
 import { decideScan } from '@/lib/checkin/scanResult';
@@ -92,6 +94,16 @@ describe('applyLocalScans', () => {
   test('a receipt that is older than the roster is ignored', () => {
     expect(applyScans({}, [buildReceipt(NOW_MS - 1)], [])).toBeUndefined();
   });
+});
+
+test('the counts include scans of listed and unlisted tickets', () => {
+  const index = indexRosterEntries([buildRosterEntry(), buildRosterEntry({ id: 'absent' })]);
+  const scans = [buildScan(), buildScan({ id: 'scan-2', registrationId: 'unlisted' })];
+  const changes = applyLocalScans(index, undefined, [], scans);
+
+  const counts = adjustStatusCounts(countByStatus(index.values()), index, changes);
+
+  expect(counts).toMatchObject({ checked_in: 2, registered: 1 });
 });
 
 describe('createCodeDebouncer', () => {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import type { AttendeeRoster } from '@/api/rosters';
@@ -35,7 +35,8 @@ export function AttendeeBrowser({
   searchQuery,
   onSearchQueryChange,
 }: AttendeeBrowserProps): ReactElement {
-  const { attendees, counts, findAttendee, rosterQuery } = attendance;
+  const { counts, findAttendee, listAttendees, rosterQuery } = attendance;
+  const attendees = useMemo(() => listAttendees(), [listAttendees]);
   const phase = useCheckinPhase(event);
   const { checkIn, undoCheckin } = useManualCheckin(event.id);
   const [openSheet, setOpenSheet] = useState<'attendee' | 'walkIn' | null>(null);
@@ -79,7 +80,7 @@ export function AttendeeBrowser({
           />
           <ConflictNotice attendance={attendance} conflicts={conflicts} />
           {event.certificateType === 'completion' && (
-            <MarkAllCompleteButton attendance={attendance} />
+            <MarkAllCompleteButton eventId={event.id} attendees={attendees} />
           )}
         </>
       )}

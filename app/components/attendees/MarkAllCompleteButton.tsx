@@ -4,19 +4,23 @@ import type { ReactElement } from 'react';
 import { useMarkAllCompleteMutation } from '@/api/attendees';
 import { getErrorMessage } from '@/api/errorMessages';
 import { Button } from '@/components/buttons/Button';
-import type { Attendance } from '@/components/checkin/useAttendance';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { useToast } from '@/components/feedback/useToast';
+import type { Attendee } from '@/lib/checkin/attendance';
+
+interface MarkAllCompleteButtonProps {
+  eventId: string;
+  attendees: Attendee[];
+}
 
 export function MarkAllCompleteButton({
-  attendance,
-}: {
-  attendance: Attendance;
-}): ReactElement | null {
+  eventId,
+  attendees,
+}: MarkAllCompleteButtonProps): ReactElement | null {
   const confirm = useConfirm();
   const showToast = useToast();
-  const mutation = useMarkAllCompleteMutation(attendance.eventId);
-  const unmarkedCount = attendance.attendees.filter(
+  const mutation = useMarkAllCompleteMutation(eventId);
+  const unmarkedCount = attendees.filter(
     (attendee) => attendee.status === 'checked_in' && !attendee.isMarkedComplete,
   ).length;
 

@@ -1,5 +1,5 @@
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -35,7 +35,8 @@ export function NameLookup({
 }: NameLookupProps): ReactElement {
   const [searchQuery, setSearchQuery] = useState('');
   const [isWalkInOpen, setIsWalkInOpen] = useState(false);
-  const { eventId, rosterQuery, attendees } = attendance;
+  const { eventId, rosterQuery, listAttendees } = attendance;
+  const attendees = useMemo(() => listAttendees(), [listAttendees]);
   const { result, checkInByName, undoCheckin } = scanner;
   const walkInAction = { label: 'Add walk-in', onPress: () => setIsWalkInOpen(true) };
 

@@ -7,6 +7,7 @@ import { useRosterQuery, type AttendeeRoster } from '@/api/rosters';
 import { syncScanQueue } from '@/api/scanSync';
 import { useRefetchOnFocus } from '@/components/navigation/useRefetchOnFocus';
 import {
+  adjustStatusCounts,
   applyLocalScans,
   countByStatus,
   indexRosterEntries,
@@ -21,8 +22,9 @@ export interface Attendance {
   rosterQuery: UseQueryResult<AttendeeRoster>;
   /** False until the stored queue has been read. A decision before that could admit a ticket twice. */
   isQueueLoaded: boolean;
-  attendees: Attendee[];
   counts: StatusCounts;
+  /** Copies the whole roster, so only a screen that lists it calls this. */
+  listAttendees: () => Attendee[];
   findAttendee: (registrationId: string) => Attendee | undefined;
 }
 
@@ -37,6 +39,7 @@ export function useAttendance(eventId: string): Attendance {
   const roster = rosterQuery.data;
   const entries = roster?.entries;
   const index = useMemo(() => indexRosterEntries(entries), [entries]);
+  const indexCounts = useMemo(() => countByStatus(index.values()), [index]);
   const view = useMemo(() => {
     const isOfEvent = (scan: { eventId: string }): boolean => scan.eventId === eventId;
     const changes = applyLocalScans(
@@ -45,13 +48,12 @@ export function useAttendance(eventId: string): Attendance {
       receipts.filter(isOfEvent),
       scans.filter(isOfEvent),
     );
-    const attendees = mergeAttendees(index, changes);
     return {
-      attendees,
-      counts: countByStatus(attendees),
+      counts: adjustStatusCounts(indexCounts, index, changes),
+      listAttendees: () => mergeAttendees(index, changes),
       findAttendee: (id: string) => changes.get(id) ?? index.get(id),
     };
-  }, [eventId, index, roster, receipts, scans]);
+  }, [eventId, index, indexCounts, roster, receipts, scans]);
 
   return { eventId, rosterQuery, isQueueLoaded: userId === user.id, ...view };
 }

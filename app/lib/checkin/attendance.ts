@@ -96,9 +96,24 @@ export function mergeAttendees(index: AttendeeIndex, changes: AttendeeIndex): At
   ];
 }
 
-export function countByStatus(attendees: readonly Attendee[]): StatusCounts {
+export function countByStatus(attendees: Iterable<Attendee>): StatusCounts {
   const counts = { registered: 0, checked_in: 0, no_show: 0, waitlisted: 0, cancelled: 0 };
   for (const { status } of attendees) counts[status] += 1;
+  return counts;
+}
+
+/** Adjusts the counts of `index` for `changes`, so that a scan costs the same at any roster size. */
+export function adjustStatusCounts(
+  indexCounts: StatusCounts,
+  index: AttendeeIndex,
+  changes: AttendeeIndex,
+): StatusCounts {
+  const counts = { ...indexCounts };
+  for (const { id, status } of changes.values()) {
+    const listedAttendee = index.get(id);
+    if (listedAttendee) counts[listedAttendee.status] -= 1;
+    counts[status] += 1;
+  }
   return counts;
 }
 
