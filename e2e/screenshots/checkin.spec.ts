@@ -11,7 +11,8 @@ const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).click();
 
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await page.getByText(text).first().scrollIntoViewIfNeeded();
+  // The background prefetch can load a failed roster again, which replaces the element.
+  await expect(() => page.getByText(text).first().scrollIntoViewIfNeeded()).toPass();
   await captureScreen(page, name);
 }
 

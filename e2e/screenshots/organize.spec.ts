@@ -118,6 +118,9 @@ test('the Organize tab without events', async ({ createUser, openApp }) => {
   await pressButton(page, 'Next');
   await captureScreen(page, 'editor-new-invalid');
   await fillField(page, 'Title', 'Lantern Night');
+  await pressButton(page, 'Save draft');
+  await expect(page.getByText('Not saved')).toBeVisible();
+  await captureScreen(page, 'editor-save-error');
   await pressButton(page, 'Next');
   await pressButton(page, 'Next');
   await captureScreen(page, 'editor-sessions-empty');
@@ -131,6 +134,19 @@ test('the Organize tab without events', async ({ createUser, openApp }) => {
   await setOffline(page, true);
   await expect(page.getByText('Unsaved changes on this phone')).toBeVisible();
   await captureScreen(page, 'organize-offline-unsaved');
+});
+
+test('the editor of a cancelled event', async ({ createUser, openApp }) => {
+  const staff = await createUser(ORGANIZER);
+  const event = await createPublishedEvent(staff);
+  await staff.api.post('/events/{event_id}/cancel', {
+    params: { path: { event_id: event.id } },
+    body: {},
+  });
+  const page = await openApp(staff, { path: `/event-editor/${event.id}` });
+
+  await expect(page.getByText('This event was cancelled')).toBeVisible();
+  await captureScreen(page, 'editor-locked');
 });
 
 test('the event editor', async ({ createUser, openApp }) => {

@@ -5,12 +5,12 @@ import { getErrorMessage } from '@/api/errorMessages';
 import { Button } from '@/components/buttons/Button';
 import { AttendeeStatusPill } from '@/components/checkin/AttendeeStatusPill';
 import { NoAttendeesState } from '@/components/checkin/NoAttendeesState';
+import { PersonRow } from '@/components/checkin/PersonRow';
 import { Notice } from '@/components/feedback/Notice';
 import { Spinner } from '@/components/feedback/Spinner';
 import { useToast } from '@/components/feedback/useToast';
 import { SearchField } from '@/components/inputs/SearchField';
 import { ListGroup } from '@/components/layout/ListGroup';
-import { ListRow } from '@/components/layout/ListRow';
 import { Sheet } from '@/components/layout/Sheet';
 import { useDeviceServices } from '@/device';
 import { joinDetails } from '@/lib/joinDetails';
@@ -50,7 +50,7 @@ function WalkInSearch({ eventId, initialQuery, onClose }: WalkInSheetProps): Rea
     const isCheckedIn = candidate.registrationStatus === 'checked_in';
     const actionLabel = candidate.registrationStatus === 'registered' ? 'Check in' : 'Add';
     return (
-      <ListRow
+      <PersonRow
         key={candidate.id}
         title={candidate.name}
         subtitle={identity}

@@ -1,9 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { Avatar } from '@/components/layout/Avatar';
-import { ListRow } from '@/components/layout/ListRow';
 import { Text } from '@/components/text/Text';
 import { isExpected, type Attendee } from '@/lib/checkin/attendance';
 import { joinDetails } from '@/lib/joinDetails';
@@ -11,6 +9,7 @@ import { useIsLargeText } from '@/theme/fontScale';
 
 import { AttendeeStatusPill, describeStatus } from './AttendeeStatusPill';
 import { describeIdentity } from './checkinText';
+import { PersonRow } from './PersonRow';
 
 interface AttendeeRowProps {
   attendee: Attendee;
@@ -40,42 +39,39 @@ export const AttendeeRow = memo(function AttendeeRow({
     />
   );
   return (
-    <>
-      <ListRow
-        title={attendee.name}
-        subtitle={
-          button && attendee.status === 'no_show' ? joinDetails('No-show', identity) : identity
-        }
-        accessibilityLabel={joinDetails(
-          attendee.name,
-          identity,
-          describeStatus(attendee.status),
-          note,
-        )}
-        leading={
-          !isLargeText && (
-            <Avatar
-              name={attendee.name}
-              tone={attendee.status === 'checked_in' ? 'success' : 'neutral'}
-            />
-          )
-        }
-        detail={!button && <AttendeeStatusPill status={attendee.status} />}
-        action={!isLargeText && button}
-        hasChevron={false}
-        onPress={onPress && (() => onPress(attendee))}
-      >
-        {note ? (
-          <Text
-            variant="caption"
-            weight="medium"
-            tone={attendee.isSyncPending ? 'warning' : 'primary'}
-          >
-            {note}
-          </Text>
-        ) : null}
-      </ListRow>
-      {isLargeText && button ? <View className="px-3 pb-3">{button}</View> : null}
-    </>
+    <PersonRow
+      title={attendee.name}
+      subtitle={
+        button && attendee.status === 'no_show' ? joinDetails('No-show', identity) : identity
+      }
+      accessibilityLabel={joinDetails(
+        attendee.name,
+        identity,
+        describeStatus(attendee.status),
+        note,
+      )}
+      leading={
+        !isLargeText && (
+          <Avatar
+            name={attendee.name}
+            tone={attendee.status === 'checked_in' ? 'success' : 'neutral'}
+          />
+        )
+      }
+      detail={!button && <AttendeeStatusPill status={attendee.status} />}
+      action={button}
+      hasChevron={false}
+      onPress={onPress && (() => onPress(attendee))}
+    >
+      {note ? (
+        <Text
+          variant="caption"
+          weight="medium"
+          tone={attendee.isSyncPending ? 'warning' : 'primary'}
+        >
+          {note}
+        </Text>
+      ) : null}
+    </PersonRow>
   );
 });
