@@ -8,8 +8,8 @@ import {
   buildUnlistedAttendee,
   countByStatus,
   indexRosterEntries,
-} from '@/lib/checkin/attendance';
-import { decideScan } from '@/lib/checkin/scanResult';
+} from '@/components/checkin/attendance';
+import { decideScan } from '@/components/checkin/scanResult';
 import { createCodeDebouncer, REPEAT_READ_INTERVAL_MS } from '@/lib/checkin/codeDebouncer';
 import type { QueuedScan, ScanReceipt } from '@/stores/scanQueue';
 import { getServerTimeMs, measureClockOffset } from '@/stores/serverClock';

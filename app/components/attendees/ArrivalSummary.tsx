@@ -7,11 +7,15 @@ import { View } from 'react-native';
 import { useTimeZone } from '@/api/useTimeZone';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
+import {
+  countSeatHolders,
+  type RosterEvent,
+  type StatusCounts,
+} from '@/components/checkin/attendance';
 import { describeArrivals, describeClosedWindow } from '@/components/checkin/checkinText';
 import { ProgressRing } from '@/components/feedback/ProgressRing';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/text/Text';
-import { countSeatHolders, type RosterEvent, type StatusCounts } from '@/lib/checkin/attendance';
 import type { CheckinPhase } from '@/lib/checkin/checkinWindow';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatSeatsLeft } from '@/lib/seatLabels';

@@ -2,12 +2,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import type { AttendeeRoster } from '@/api/rosters';
+import type { Attendee, RegistrationStatus } from '@/components/checkin/attendance';
 import { AttendeeList } from '@/components/checkin/AttendeeList';
 import { NoAttendeesState } from '@/components/checkin/NoAttendeesState';
 import type { Attendance } from '@/components/checkin/useAttendance';
 import { useCheckinPhase } from '@/components/checkin/useCheckinPhase';
 import { SearchField } from '@/components/inputs/SearchField';
-import type { Attendee, RegistrationStatus } from '@/lib/checkin/attendance';
 
 import { ArrivalSummary } from './ArrivalSummary';
 import { AttendeeSheet } from './AttendeeSheet';

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { useTimeZone } from '@/api/useTimeZone';
 import { Button } from '@/components/buttons/Button';
+import { isExpected, type Attendee, type RosterEvent } from '@/components/checkin/attendance';
 import { AttendeeStatusPill } from '@/components/checkin/AttendeeStatusPill';
 import { describeIdentity, listSessions } from '@/components/checkin/checkinText';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { ListGroup } from '@/components/layout/ListGroup';
 import { ListRow } from '@/components/layout/ListRow';
 import { Sheet } from '@/components/layout/Sheet';
-import { isExpected, type Attendee, type RosterEvent } from '@/lib/checkin/attendance';
 import { formatDayAndTime, formatTime } from '@/lib/schoolTime';
 
 import { CompletionSwitch } from './CompletionSwitch';

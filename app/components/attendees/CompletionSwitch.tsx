@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { useCompletionMarkMutation } from '@/api/attendees';
 import { getErrorMessage } from '@/api/errorMessages';
+import type { Attendee } from '@/components/checkin/attendance';
 import { Notice } from '@/components/feedback/Notice';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { SwitchRow } from '@/components/inputs/SwitchRow';
 import { ListGroup } from '@/components/layout/ListGroup';
-import type { Attendee } from '@/lib/checkin/attendance';
 
 const ERROR_MESSAGES = { not_checked_in: 'They need to be checked in first.' };
 

@@ -7,11 +7,11 @@ import type { Schemas } from '@/api/types';
 import { useTimeZone } from '@/api/useTimeZone';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { buildUnlistedAttendee, type Attendee } from '@/components/checkin/attendance';
 import { describeIdentity } from '@/components/checkin/checkinText';
 import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/text/Text';
-import { buildUnlistedAttendee, type Attendee } from '@/lib/checkin/attendance';
 import { formatDayAndTime } from '@/lib/schoolTime';
 
 import { WALK_IN_ERROR_MESSAGES } from './walkInErrors';

@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { useShareCsvMutation } from '@/api/attendees';
 import { getErrorMessage } from '@/api/errorMessages';
 import { IconButton } from '@/components/buttons/IconButton';
+import type { RegistrationStatus, RosterEvent } from '@/components/checkin/attendance';
 import { describeStatus } from '@/components/checkin/AttendeeStatusPill';
 import { Spinner } from '@/components/feedback/Spinner';
 import { useToast } from '@/components/feedback/useToast';
 import { ActionSheet, type SheetAction } from '@/components/layout/ActionSheet';
 import { PrintoutSheet } from '@/components/printouts/PrintoutSheet';
-import type { RegistrationStatus, RosterEvent } from '@/lib/checkin/attendance';
 
 interface ExportMenuProps {
   event: RosterEvent;

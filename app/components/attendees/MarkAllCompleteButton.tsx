@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useMarkAllCompleteMutation } from '@/api/attendees';
 import { getErrorMessage } from '@/api/errorMessages';
 import { Button } from '@/components/buttons/Button';
+import type { Attendee } from '@/components/checkin/attendance';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { useToast } from '@/components/feedback/useToast';
-import type { Attendee } from '@/lib/checkin/attendance';
 
 interface MarkAllCompleteButtonProps {
   eventId: string;

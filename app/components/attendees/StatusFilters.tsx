@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import type { RegistrationStatus, StatusCounts } from '@/components/checkin/attendance';
 import { describeStatus } from '@/components/checkin/AttendeeStatusPill';
 import { Chip } from '@/components/inputs/Chip';
 import { ChipRow } from '@/components/inputs/ChipRow';
-import type { RegistrationStatus, StatusCounts } from '@/lib/checkin/attendance';
 
 const STATUSES = ['checked_in', 'registered', 'no_show', 'waitlisted', 'cancelled'] as const;
 

@@ -1,8 +1,8 @@
+import type { Attendee } from '@/components/checkin/attendance';
 import { SAVE_FAILED_MESSAGE } from '@/components/checkin/checkinText';
 import { useScanRecorder } from '@/components/checkin/useScanRecorder';
 import { useToast } from '@/components/feedback/useToast';
 import { useDeviceServices } from '@/device';
-import type { Attendee } from '@/lib/checkin/attendance';
 
 export interface ManualCheckin {
   checkIn: (attendee: Attendee) => void;

@@ -4,8 +4,8 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { DataList } from '@/components/layout/DataList';
 import { ListGroupItem } from '@/components/layout/ListGroup';
-import { searchAttendees, type Attendee } from '@/lib/checkin/attendance';
 
+import { searchAttendees, type Attendee } from './attendance';
 import { AttendeeRow } from './AttendeeRow';
 
 // About what fits above the keyboard. Drawing rows, not matching them, is what a keystroke costs.

@@ -3,10 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { Avatar } from '@/components/layout/Avatar';
 import { Text } from '@/components/text/Text';
-import { isExpected, type Attendee } from '@/lib/checkin/attendance';
 import { joinDetails } from '@/lib/joinDetails';
 import { useIsLargeText } from '@/theme/fontScale';
 
+import { isExpected, type Attendee } from './attendance';
 import { AttendeeStatusPill, describeStatus } from './AttendeeStatusPill';
 import { describeIdentity } from './checkinText';
 import { PersonRow } from './PersonRow';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { StatusPill, type StatusPillProps } from '@/components/feedback/StatusPill';
-import type { RegistrationStatus } from '@/lib/checkin/attendance';
+
+import type { RegistrationStatus } from './attendance';
 
 const PILLS: Record<RegistrationStatus, StatusPillProps> = {
   registered: { label: 'Registered', tone: 'primary' },

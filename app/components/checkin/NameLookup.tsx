@@ -10,8 +10,8 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { SearchField } from '@/components/inputs/SearchField';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import type { Attendee } from '@/lib/checkin/attendance';
 
+import type { Attendee } from './attendance';
 import { AttendeeList } from './AttendeeList';
 import { NoAttendeesState } from './NoAttendeesState';
 import { ScannerStatus } from './ScannerStatus';

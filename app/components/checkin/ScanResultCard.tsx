@@ -5,12 +5,12 @@ import { useTimeZone } from '@/api/useTimeZone';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { Icon } from '@/components/icons/Icon';
 import { Text } from '@/components/text/Text';
-import type { RosterEvent } from '@/lib/checkin/attendance';
-import type { ScanResult } from '@/lib/checkin/scanResult';
 import { useIsLargeText } from '@/theme/fontScale';
 
+import type { RosterEvent } from './attendance';
 import { describeScanResult } from './checkinText';
 import { getResultAppearance } from './resultAppearance';
+import type { ScanResult } from './scanResult';
 
 const ICON_SIZE = 56;
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { useTimeZone } from '@/api/useTimeZone';
 import { Text } from '@/components/text/Text';
-import type { RosterEvent } from '@/lib/checkin/attendance';
 
+import type { RosterEvent } from './attendance';
 import { describeClosedWindow } from './checkinText';
 import { useCheckinPhase } from './useCheckinPhase';
 

@@ -1,15 +1,11 @@
-import {
-  countSeatHolders,
-  type Attendee,
-  type RosterEvent,
-  type StatusCounts,
-} from '@/lib/checkin/attendance';
 import { getCheckinOpeningMs, getCheckinPhase } from '@/lib/checkin/checkinWindow';
-import type { ScanResult } from '@/lib/checkin/scanResult';
 import { joinDetails } from '@/lib/joinDetails';
 import { ROLE_LABELS } from '@/lib/roleLabels';
 import { formatDay, formatTime, getRelativeDayName } from '@/lib/schoolTime';
 import { getServerTimeMs } from '@/stores/serverClock';
+
+import { countSeatHolders, type Attendee, type RosterEvent, type StatusCounts } from './attendance';
+import type { ScanResult } from './scanResult';
 
 export interface ResultText {
   title: string;

@@ -5,7 +5,8 @@ import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 
 import type { IconComponent } from '@/components/icons/Icon';
 import type { HapticIntent } from '@/device';
-import type { ScanResultKind } from '@/lib/checkin/scanResult';
+
+import type { ScanResultKind } from './scanResult';
 
 interface ResultAppearance {
   className: string;

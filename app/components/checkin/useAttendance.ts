@@ -6,6 +6,8 @@ import { useCurrentUser } from '@/api/currentUser';
 import { useRosterQuery, type AttendeeRoster } from '@/api/rosters';
 import { syncScanQueue } from '@/api/scanSync';
 import { useRefetchOnFocus } from '@/components/navigation/useRefetchOnFocus';
+import { useScanQueueStore } from '@/stores/scanQueue';
+
 import {
   adjustStatusCounts,
   applyLocalScans,
@@ -14,8 +16,7 @@ import {
   mergeAttendees,
   type Attendee,
   type StatusCounts,
-} from '@/lib/checkin/attendance';
-import { useScanQueueStore } from '@/stores/scanQueue';
+} from './attendance';
 
 export interface Attendance {
   eventId: string;

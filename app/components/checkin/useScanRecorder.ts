@@ -3,9 +3,10 @@ import { useRef } from 'react';
 import { useCurrentUser } from '@/api/currentUser';
 import { syncScanQueue } from '@/api/scanSync';
 import { useDeviceServices } from '@/device';
-import type { Attendee } from '@/lib/checkin/attendance';
 import { enqueueScan, type QueuedScan } from '@/stores/scanQueue';
 import { getServerTimeMs } from '@/stores/serverClock';
+
+import type { Attendee } from './attendance';
 
 type ScanOptions = Pick<QueuedScan, 'ticketCode' | 'isUndo' | 'isCorrection'>;
 

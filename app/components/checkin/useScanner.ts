@@ -3,15 +3,15 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useCurrentUser } from '@/api/currentUser';
 import { useToast } from '@/components/feedback/useToast';
 import { useDeviceServices } from '@/device';
-import { buildUnlistedAttendee, type Attendee } from '@/lib/checkin/attendance';
 import { createCodeDebouncer } from '@/lib/checkin/codeDebouncer';
-import { decideScan, type ScanResult } from '@/lib/checkin/scanResult';
 import { verifyTicketCode, warmTicketVerifier } from '@/lib/checkin/ticketCode';
 import { useScanQueueStore, type ScanReceipt } from '@/stores/scanQueue';
 import { getServerTimeMs } from '@/stores/serverClock';
 
+import { buildUnlistedAttendee, type Attendee } from './attendance';
 import { describeScanResult, SAVE_FAILED_MESSAGE } from './checkinText';
 import { getResultAppearance } from './resultAppearance';
+import { decideScan, type ScanResult } from './scanResult';
 import type { Attendance } from './useAttendance';
 import { useScanRecorder } from './useScanRecorder';
 

@@ -7,13 +7,13 @@ import { AttendeeBrowser } from '@/components/attendees/AttendeeBrowser';
 import { AttendeesSkeleton } from '@/components/attendees/AttendeesSkeleton';
 import { ExportMenu } from '@/components/attendees/ExportMenu';
 import { IssueCertificatesButton } from '@/components/certificates/IssueCertificatesButton';
+import type { RegistrationStatus } from '@/components/checkin/attendance';
 import { useAttendance } from '@/components/checkin/useAttendance';
 import { QueryState } from '@/components/feedback/QueryState';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { useSystemBack } from '@/components/navigation/useSystemBack';
-import type { RegistrationStatus } from '@/lib/checkin/attendance';
 
 export function AttendeesScreen({ route }: StaticScreenProps<{ eventId: string }>): ReactElement {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/types';
+import { getCheckinPhase } from '@/lib/checkin/checkinWindow';
 
 import type { Attendee, RosterEvent } from './attendance';
-import { getCheckinPhase } from './checkinWindow';
 
 export type ScanResultKind = Schemas['ScanOutcome'] | 'save_failed';
 
