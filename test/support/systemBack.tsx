@@ -28,5 +28,6 @@ export async function renderPushedScreen(element: ReactElement, options: RenderO
     </Stack.Navigator>,
     options,
   );
-  return () => act(async () => addListener.mock.calls.some(([, listener]) => listener()));
+  const event = { type: 'hardwareBackPress', timeStamp: 0 };
+  return () => act(async () => addListener.mock.calls.some(([, listener]) => listener(event)));
 }
