@@ -116,14 +116,14 @@ test('an event with a photo and announcements', async ({ createUser, openApp }) 
   const event = await createPublishedEvent(admin, { coverImageId });
   await registerUser(student, event.id);
   const page = await openApp(student);
-  await expect(page.locator('img[src^="blob:"], img[src^="data:"]').first()).toBeVisible();
-  await captureScreen(page, 'events-photo');
+  await expect(getButton(page, /^Robotics Final/)).toBeVisible();
 
   for (const text of ['Teams, bring spare batteries.', 'Doors open at 15:10.']) {
     await postMessage(page, admin, { channelId: event.id, text, isAnnouncement: true });
   }
   await getButton(page, /^Robotics Final/).click();
   await expect(getVisibleText(page, 'Doors open at 15:10.')).toBeVisible();
+  await expect(page.locator('img[src^="blob:"], img[src^="data:"]').last()).toBeVisible();
   await captureScreen(page, 'event-detail-photo');
   await getButton(page, 'Show all 2 announcements').click();
   await getButton(page, 'Cancel registration').scrollIntoViewIfNeeded();
