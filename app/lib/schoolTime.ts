@@ -15,6 +15,10 @@ export interface DateGroup<Item> {
 }
 
 const DATE_KEY_PATTERN = 'yyyy-MM-dd';
+const MAX_CACHED_TEXT_COUNT = 5000;
+
+// Each conversion to a zone makes several Intl calls, and lists format the same times repeatedly.
+const formattedTexts = new Map<string, string>();
 
 /** Hermes on iOS accepts only the names that the system lists, which has India's former name. */
 function getPortableZoneName(timeZone: string): string {
@@ -23,7 +27,15 @@ function getPortableZoneName(timeZone: string): string {
 
 /** Formats `instant` in `timeZone` with a date-fns pattern. */
 export function formatInZone(instant: Instant, timeZone: string, pattern: string): string {
-  return format(new TZDate(new Date(instant), getPortableZoneName(timeZone)), pattern);
+  const date = new Date(instant);
+  const cacheKey = `${date.getTime()} ${timeZone} ${pattern}`;
+  let text = formattedTexts.get(cacheKey);
+  if (text === undefined) {
+    if (formattedTexts.size >= MAX_CACHED_TEXT_COUNT) formattedTexts.clear();
+    text = format(new TZDate(date, getPortableZoneName(timeZone)), pattern);
+    formattedTexts.set(cacheKey, text);
+  }
+  return text;
 }
 
 /** `15:30` */

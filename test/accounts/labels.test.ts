@@ -22,10 +22,14 @@ test('a sign-in code loses its separators and letter case', () => {
 });
 
 test('the sign-out warning counts unsynced scans', () => {
-  expect(getSignOutWarning('staff', 3)).toMatch(/^3 scans haven’t synced yet/);
+  expect(getSignOutWarning('staff', 3, 0)).toMatch(/^3 scans haven’t synced yet/);
 });
 
 test('only roles that can use a sign-in code are warned about needing a new one', () => {
-  expect(getSignOutWarning('parent', 0)).toContain('sign-in code');
-  expect(getSignOutWarning('student', 0)).not.toContain('sign-in code');
+  expect(getSignOutWarning('parent', 0, 0)).toContain('sign-in code');
+  expect(getSignOutWarning('student', 0, 0)).not.toContain('sign-in code');
+});
+
+test('the sign-out warning counts unsent chat messages', () => {
+  expect(getSignOutWarning('student', 0, 2)).toMatch(/^2 unsent messages will be deleted/);
 });

@@ -11,7 +11,7 @@ export function ConfirmRegistrationButton({ form }: { form: RegistrationForm }):
       label={form.isChange ? 'Save changes' : newLabel}
       isDisabled={!form.canSubmit}
       isLoading={form.isSubmitting}
-      onPress={form.submit}
+      onPress={form.submitChoice}
     />
   );
 }

@@ -25,7 +25,7 @@ export interface RegistrationForm {
   canSubmit: boolean;
   isSessionTaken: (session: EventSession) => boolean;
   selectSessions: (sessions: EventSession[]) => void;
-  submit: () => void;
+  submitChoice: () => void;
 }
 
 function findLostSessions({ sessions }: EventDetail, error: unknown): EventSession[] {
@@ -70,7 +70,7 @@ export function useRegistrationForm(event: EventDetail, onChanged: () => void): 
     setDraftIds([...kept, ...restored].map(({ id }) => id));
   }
 
-  function submit(): void {
+  function submitChoice(): void {
     const sessionIds = selectedSessions.map(({ id }) => id);
     mutation.mutate(
       { event, sessionIds, registrationId: isChange ? registration.id : undefined },
@@ -105,6 +105,6 @@ export function useRegistrationForm(event: EventDetail, onChanged: () => void): 
       !savedIds.includes(id) &&
       (seatsLeft === 0 || lostSessions.some((lost) => lost.id === id)),
     selectSessions,
-    submit,
+    submitChoice,
   };
 }

@@ -18,7 +18,7 @@ export function EditorFooter({ editor }: { editor: EventEditor }): ReactElement 
   const pendingIntent = saveState.status === 'saving' ? saveState.intent : null;
   const saveLabel = isPublished ? 'Save changes' : 'Save draft';
 
-  function submit(intent: SaveIntent): void {
+  function submitEvent(intent: SaveIntent): void {
     Keyboard.dismiss();
     submitForm(intent);
   }
@@ -31,7 +31,7 @@ export function EditorFooter({ editor }: { editor: EventEditor }): ReactElement 
         variant={isPublished && isLastStep ? 'primary' : 'secondary'}
         isLoading={pendingIntent === 'save'}
         isDisabled={pendingIntent === 'publish' || isUploadingCover}
-        onPress={() => submit('save')}
+        onPress={() => submitEvent('save')}
       />
       {!isLastStep && (
         <Button label="Next" isDisabled={pendingIntent !== null} onPress={openNextStep} />
@@ -41,7 +41,7 @@ export function EditorFooter({ editor }: { editor: EventEditor }): ReactElement 
           label="Publish"
           isLoading={pendingIntent === 'publish'}
           isDisabled={pendingIntent === 'save' || isUploadingCover}
-          onPress={() => submit('publish')}
+          onPress={() => submitEvent('publish')}
         />
       )}
     </ButtonRow>

@@ -77,7 +77,7 @@ class ImportPlan(Generic[RecordT]):
             ImportSampleRow(row_number=row_number, change=change, name=name, detail=detail)
         )
 
-    def summarize(self) -> ImportResult:
+    def build_result(self) -> ImportResult:
         changed_rows = [] if self.errors else self.changed_rows
         created_rows = [row for row in changed_rows if row.change == "create"]
         updated_rows = [row for row in changed_rows if row.change == "update"]

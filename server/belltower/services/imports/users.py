@@ -39,7 +39,7 @@ def import_users(admin: User, content: bytes, *, dry_run: bool) -> ImportResult:
     for row in rows:
         with plan.collect_error(row.row_number):
             _plan_row(plan, admin.school, row, stored_users.get(row.email))
-    result = plan.summarize()
+    result = plan.build_result()
     if plan.is_applicable and not dry_run:
         upsert_records(User, plan.records)
         role_changes = [

@@ -33,7 +33,7 @@ def import_venues(admin: User, content: bytes, *, dry_run: bool) -> ImportResult
             stored = matcher.match_row(row)
             record = _merge_record(row, stored) if stored else _build_record(row, buildings)
             plan.add_record(row.row_number, record, stored, record.name, _describe_venue(record))
-    result = plan.summarize()
+    result = plan.build_result()
     if plan.is_applicable and not dry_run:
         upsert_records(Venue, plan.records)
         record_import(admin, AuditAction.VENUES_IMPORTED, result)
