@@ -7,6 +7,7 @@ from belltower.database import begin_transaction, init_database
 from belltower.push import PushSender
 from belltower.routes import register_routes
 from belltower.settings import Settings
+from belltower.web.cookie_session import LazyCookieSessionInterface
 from belltower.web.error_handlers import register_error_handlers
 from belltower.web.json_provider import JsonRequest, PydanticJsonProvider
 from belltower.web.request_hooks import register_request_hooks
@@ -17,6 +18,7 @@ logger = structlog.get_logger()
 class BelltowerApp(APIFlask):
     json_provider_class = PydanticJsonProvider
     request_class = JsonRequest
+    session_interface = LazyCookieSessionInterface()
 
     def dispatch_request(self) -> ResponseReturnValue:
         """Run each request in one transaction, committed before the response is sent."""

@@ -10,6 +10,8 @@ from belltower.logs import configure_logging
 from belltower.realtime.push_sender import SocketPushSender
 from belltower.settings import Settings
 
+GC_ALLOCATION_THRESHOLD = 10_000
+
 
 def create_production_app() -> APIFlask:
     try:
@@ -21,4 +23,6 @@ def create_production_app() -> APIFlask:
     app = create_app(settings, SocketPushSender())
     # Excludes the imported modules' objects from later garbage collections.
     gc.freeze()
+    # At the default of 700, every request would trigger several collections.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
