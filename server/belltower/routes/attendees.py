@@ -15,6 +15,7 @@ from belltower.schemas.attendees import (
 from belltower.services.checkin import attendee_export, attendees, completion_marks
 from belltower.web.access import Access, get_current_user, require_access
 from belltower.web.files import CSV_MEDIA_TYPE, declare_file_output, send_attachment
+from belltower.web.json_provider import send_json
 
 blueprint = APIBlueprint("attendees", __name__)
 
@@ -30,8 +31,8 @@ def list_attendees(event_id: UUID, query: AttendeeListQuery) -> AttendeePage:
 @blueprint.get("/events/<uuid:event_id>/roster")
 @require_access(Access.STAFF)
 @blueprint.output(AttendeeRoster)
-def get_attendee_roster(event_id: UUID) -> AttendeeRoster:
-    return attendees.get_attendee_roster(event_id)
+def get_attendee_roster(event_id: UUID) -> Response:
+    return send_json(attendees.get_attendee_roster(event_id))
 
 
 @blueprint.get("/events/<uuid:event_id>/attendees.csv")

@@ -6,6 +6,7 @@ from flask import Response
 from belltower.schemas.events import EventDetail, EventListQuery, EventPage
 from belltower.services.events import event_queries
 from belltower.web.access import Access, get_current_user, require_access
+from belltower.web.json_provider import send_json
 
 blueprint = APIBlueprint("events", __name__)
 
@@ -15,9 +16,7 @@ blueprint = APIBlueprint("events", __name__)
 @blueprint.input(EventListQuery, location="query", arg_name="query")
 @blueprint.output(EventPage)
 def list_events(query: EventListQuery) -> Response:
-    page = event_queries.list_events(get_current_user(), query)
-    # Returning the model would make APIFlask convert it to dictionaries first.
-    return Response(page.model_dump_json(by_alias=True), mimetype="application/json")
+    return send_json(event_queries.list_events(get_current_user(), query))
 
 
 @blueprint.get("/events/<uuid:event_id>")

@@ -1,7 +1,8 @@
 from typing import Any
 
-from flask import Request
+from flask import Request, Response
 from flask.json.provider import JSONProvider
+from pydantic import BaseModel
 from pydantic_core import from_json, to_json
 
 from belltower.errors import InvalidInputError
@@ -22,3 +23,8 @@ class JsonRequest(Request):
         if not self.get_data():
             return {}
         raise InvalidInputError({"body": f"body is not valid JSON: {e}"})
+
+
+def send_json(model: BaseModel) -> Response:
+    """For large or frequent responses: APIFlask would first copy the model into dictionaries."""
+    return Response(model.model_dump_json(by_alias=True), mimetype="application/json")
